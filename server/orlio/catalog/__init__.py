@@ -1,0 +1,1 @@
+"""The parks, attractions and restaurants that the server knows, loaded from bundled JSON."""
