@@ -1,0 +1,36 @@
+"""Writes the OpenAPI file and the data that the app bundles. `npm run generate` runs it."""
+
+import json
+from collections.abc import Callable
+from pathlib import Path
+
+from fastapi.encoders import jsonable_encoder
+
+from dev.database import DEFAULT_DATABASE_URL
+from orlio.main import create_app
+from orlio.services import create_services
+from orlio.settings import Settings
+
+SERVER_DIRECTORY = Path(__file__).parent.parent
+GENERATED_DIRECTORY = SERVER_DIRECTORY.parent / "src" / "generated"
+
+BUNDLED_DATA: dict[str, Callable[[], object]] = {
+}  # fmt: skip
+"""For each file in src/generated, the function that returns its content."""
+
+
+def _write_json(path: Path, content: object) -> None:
+    text = json.dumps(content, ensure_ascii=False, indent=2)
+    path.write_text(f"{text}\n", encoding="utf-8")
+
+
+def main() -> None:
+    app = create_app(create_services(Settings(database_url=DEFAULT_DATABASE_URL)))
+    _write_json(SERVER_DIRECTORY / "openapi.json", app.openapi())
+    GENERATED_DIRECTORY.mkdir(parents=True, exist_ok=True)
+    for file_name, get_content in BUNDLED_DATA.items():
+        _write_json(GENERATED_DIRECTORY / file_name, jsonable_encoder(get_content()))
+
+
+if __name__ == "__main__":
+    main()

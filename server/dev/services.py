@@ -1,0 +1,15 @@
+"""The development services: the production ones, with a stand-in for each unset upstream."""
+
+from dataclasses import replace
+
+from orlio.services import Services, create_services
+from orlio.settings import Settings
+
+
+def create_development_services(settings: Settings) -> Services:
+    """Create services that work with PostgreSQL alone."""
+    services = create_services(settings)
+    return replace(
+        services,
+        is_sample_data_allowed=True,
+    )

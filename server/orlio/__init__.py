@@ -1,0 +1,1 @@
+"""The API and background jobs of the Orlio app."""

@@ -1,0 +1,36 @@
+"""The PostgreSQL engine and its sessions."""
+
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from orlio.settings import Settings
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def create_driver_url(database_url: str) -> URL:
+    """Convert an ordinary `postgresql://` URL to one that selects the psycopg driver."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_engine(settings: Settings) -> AsyncEngine:
+    """Create a connection pool. It connects on first use and replaces dropped connections."""
+    return create_async_engine(
+        create_driver_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        # Statement parameters can hold users' text, which must stay out of error messages.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    """Create the factory of sessions on `engine`. Loaded rows stay readable after a commit."""
+    return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)

@@ -1,0 +1,1 @@
+"""Background jobs, shared by the CLI, the worker and the development timer."""

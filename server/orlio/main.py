@@ -1,0 +1,54 @@
+"""The API. In production: `uvicorn orlio.main:create_app --factory`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import APIRouter, Depends, FastAPI
+
+from orlio.dependencies import get_install_id
+from orlio.errors import ErrorResponse, add_error_handlers
+from orlio.health.router import router as health_router
+from orlio.logs import configure_logging
+from orlio.middleware import BodyLimitErrorMiddleware
+from orlio.services import Services, create_services
+from orlio.settings import load_settings
+
+DEFAULT_MAX_BODY_BYTES = 64 * 1024
+"""The body limit of a route that declares no `max_body_size` of its own."""
+
+INSTALL_ROUTERS: list[APIRouter] = [
+]  # fmt: skip
+"""The routers whose routes require an install id."""
+
+
+@asynccontextmanager
+async def _close_services_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.services.close()
+
+
+def create_app(services: Services | None = None) -> FastAPI:
+    """Create the API on `services`, by default the production ones from the environment."""
+    if services is None:
+        settings = load_settings()
+        configure_logging(settings.log_level)
+        services = create_services(settings)
+
+    app = FastAPI(
+        title="Orlio API",
+        version="1.0.0",
+        description="Every route but `/health` requires the header `X-Install-Id: <uuid>`.",
+        lifespan=_close_services_on_shutdown,
+        openapi_url=None,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.state.services = services
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitErrorMiddleware)
+    app.include_router(health_router)
+    for router in INSTALL_ROUTERS:
+        app.include_router(
+            router, dependencies=[Depends(get_install_id)], max_body_size=DEFAULT_MAX_BODY_BYTES
+        )
+    return app
