@@ -1,0 +1,91 @@
+import type { AxiosRequestConfig } from 'axios';
+import axios, { isAxiosError, isCancel } from 'axios';
+import { z } from 'zod';
+import { ApiError } from './ApiError';
+
+const DEFAULT_TIMEOUT_MS = 10_000;
+
+const errorBodySchema = z.looseObject({ code: z.string() });
+
+export interface ApiSession {
+  installId: string;
+  /** Aborts every request of the session. */
+  signal: AbortSignal;
+}
+
+export interface HttpRequest<Body> extends Omit<AxiosRequestConfig, 'signal'> {
+  url: string;
+  /** Validates the response body. */
+  schema: z.ZodType<Body>;
+  signal?: AbortSignal;
+}
+
+export interface HttpClient {
+  baseUrl: string;
+  session: ApiSession;
+  /** Resolves with the validated body, or rejects with an `ApiError`. */
+  sendRequest: <Body>(request: HttpRequest<Body>) => Promise<Body>;
+}
+
+/** Converts an error response. A body without the server's error shape came from a proxy. */
+export function parseErrorBody(body: unknown): ApiError {
+  const result = errorBodySchema.safeParse(body);
+  return result.success
+    ? new ApiError(result.data.code, result.data)
+    : new ApiError('invalid_response');
+}
+
+function toApiError(error: unknown): unknown {
+  if (isCancel(error)) {
+    return new ApiError('cancelled');
+  }
+  if (!isAxiosError(error)) {
+    return error;
+  }
+  if (error.response) {
+    return parseErrorBody(error.response.data);
+  }
+  return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network');
+}
+
+/** Runs `task` with a signal that aborts when any of `signals` does. */
+async function runWithSignals<Result>(
+  signals: readonly (AbortSignal | undefined)[],
+  task: (signal: AbortSignal) => Promise<Result>,
+): Promise<Result> {
+  const controller = new AbortController();
+  const abortTask = (): void => controller.abort();
+  if (signals.some(signal => signal?.aborted)) {
+    abortTask();
+  }
+  signals.forEach(signal => signal?.addEventListener('abort', abortTask));
+  try {
+    return await task(controller.signal);
+  } finally {
+    signals.forEach(signal => signal?.removeEventListener('abort', abortTask));
+  }
+}
+
+export function createHttpClient(baseUrl: string, session: ApiSession): HttpClient {
+  const client = axios.create({
+    baseURL: baseUrl,
+    timeout: DEFAULT_TIMEOUT_MS,
+    headers: { 'X-Install-Id': session.installId },
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  async function sendRequest<Body>({ schema, ...config }: HttpRequest<Body>): Promise<Body> {
+    const response = await runWithSignals([session.signal, config.signal], signal =>
+      client.request<unknown>({ ...config, signal }),
+    ).catch((error: unknown) => {
+      throw toApiError(error);
+    });
+    const result = schema.safeParse(response.data);
+    if (!result.success) {
+      throw new ApiError('invalid_response');
+    }
+    return result.data;
+  }
+
+  return { baseUrl, session, sendRequest };
+}

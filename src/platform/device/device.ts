@@ -1,0 +1,15 @@
+import type { DeviceLocale } from '../../domain/languages';
+
+export type HapticEffect = 'selection' | 'impact' | 'success' | 'warning';
+
+/** The phone's preferences, and its one-call features. */
+export interface Device {
+  /** In order of preference. */
+  locales: readonly DeviceLocale[];
+  /** The ISO 3166-1 code of the phone's region setting. */
+  region: string;
+  uses24HourClock: boolean;
+  playHaptic: (effect: HapticEffect) => void;
+  /** Rejects when no installed app handles `url`. */
+  openUrl: (url: string) => Promise<void>;
+}
