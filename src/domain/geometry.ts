@@ -1,0 +1,61 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+
+/** A WGS 84 position in degrees. */
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+/** The `[lat, lng]` vertices of a ring, in either winding, open or closed. */
+export type Ring = readonly (readonly [lat: number, lng: number])[];
+
+const EARTH_RADIUS_M = 6_371_008.8;
+
+function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Returns the great-circle distance, by the haversine formula. */
+export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Returns the south-west and north-east corners of the box around `ring`. */
+export function getBounds(ring: Ring): { southWest: Coordinates; northEast: Coordinates } {
+  const latitudes = ring.map(([lat]) => lat);
+  const longitudes = ring.map(([, lng]) => lng);
+  return {
+    southWest: { lat: Math.min(...latitudes), lng: Math.min(...longitudes) },
+    northEast: { lat: Math.max(...latitudes), lng: Math.max(...longitudes) },
+  };
+}
+
+function toClosedGeoJsonRing(ring: Ring): number[][] {
+  return [...ring, ...ring.slice(0, 1)].map(([lat, lng]) => [lng, lat]);
+}
+
+/**
+ * Prepares a polygon for repeated point-in-polygon checks. A point on the boundary is inside.
+ */
+export function createPolygonPredicate(
+  outline: Ring,
+  holes: readonly Ring[] = [],
+): (point: Coordinates) => boolean {
+  const { southWest, northEast } = getBounds(outline);
+  const polygon: Parameters<typeof booleanPointInPolygon>[1] = {
+    type: 'Polygon',
+    coordinates: [outline, ...holes].map(toClosedGeoJsonRing),
+    bbox: [southWest.lng, southWest.lat, northEast.lng, northEast.lat],
+  };
+  return ({ lat, lng }) => booleanPointInPolygon([lng, lat], polygon);
+}
+
+/** Checks one point against `outline`. A point on the boundary is inside. */
+export function isPointInPolygon(point: Coordinates, outline: Ring): boolean {
+  return createPolygonPredicate(outline)(point);
+}
