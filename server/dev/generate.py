@@ -7,6 +7,7 @@ from pathlib import Path
 from fastapi.encoders import jsonable_encoder
 
 from dev.database import DEFAULT_DATABASE_URL
+from orlio.fx.fees import get_fee_rules
 from orlio.main import create_app
 from orlio.services import create_services
 from orlio.settings import Settings
@@ -15,6 +16,7 @@ SERVER_DIRECTORY = Path(__file__).parent.parent
 GENERATED_DIRECTORY = SERVER_DIRECTORY.parent / "src" / "generated"
 
 BUNDLED_DATA: dict[str, Callable[[], object]] = {
+    "feeRules.json": get_fee_rules,
 }  # fmt: skip
 """For each file in src/generated, the function that returns its content."""
 

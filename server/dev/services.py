@@ -2,6 +2,8 @@
 
 from dataclasses import replace
 
+from dev.country_locator import FakeCountryLocator
+from dev.fx_feed import FakeFxFeed
 from orlio.services import Services, create_services
 from orlio.settings import Settings
 
@@ -11,5 +13,7 @@ def create_development_services(settings: Settings) -> Services:
     services = create_services(settings)
     return replace(
         services,
+        fx_feed=services.fx_feed or FakeFxFeed(),
+        country_locator=services.country_locator or FakeCountryLocator(),
         is_sample_data_allowed=True,
     )

@@ -7,6 +7,8 @@ from fastapi import APIRouter, Depends, FastAPI
 
 from orlio.dependencies import get_install_id
 from orlio.errors import ErrorResponse, add_error_handlers
+from orlio.fx.router import router as fx_router
+from orlio.geo.router import router as geo_router
 from orlio.health.router import router as health_router
 from orlio.logs import configure_logging
 from orlio.middleware import BodyLimitErrorMiddleware
@@ -17,6 +19,8 @@ DEFAULT_MAX_BODY_BYTES = 64 * 1024
 """The body limit of a route that declares no `max_body_size` of its own."""
 
 INSTALL_ROUTERS: list[APIRouter] = [
+    fx_router,
+    geo_router,
 ]  # fmt: skip
 """The routers whose routes require an install id."""
 

@@ -7,6 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from orlio.clock import Clock, SystemClock
 from orlio.database import SessionFactory, create_engine, create_session_factory
+from orlio.fx.feed import FxFeed, HttpFxFeed
+from orlio.geo.locator import CountryLocator, MmdbCountryLocator
 from orlio.settings import Settings
 
 FEED_TIMEOUT_SECONDS = 10
@@ -24,6 +26,8 @@ class Services:
     engine: AsyncEngine
     session_factory: SessionFactory
     http_client: httpx.AsyncClient
+    fx_feed: FxFeed | None
+    country_locator: CountryLocator | None
     is_sample_data_allowed: bool = False
     """Whether rows from a stand-in feed may be served. Never true in production."""
 
@@ -45,4 +49,8 @@ def create_services(settings: Settings) -> Services:
         engine=engine,
         session_factory=create_session_factory(engine),
         http_client=http_client,
+        fx_feed=HttpFxFeed(http_client, settings.fx_feed_url) if settings.fx_feed_url else None,
+        country_locator=MmdbCountryLocator(settings.geoip_database_path)
+        if settings.geoip_database_path
+        else None,
     )
