@@ -1,0 +1,142 @@
+import { DAY_MS, type PurchaseStatus } from '../src/domain/entitlement';
+import type {
+  PassProduct,
+  PassStore,
+  StoreOutcome,
+  StorePurchase,
+  StorePurchaseList,
+  StoreResult,
+} from '../src/platform/passStore/PassStore';
+import { toRestoreResult } from '../src/platform/passStore/storeResults';
+
+const PRODUCT: PassProduct = { productId: 'trip_pass', displayPrice: 'R$49.90' };
+
+/** `unavailable` makes every call reject; the others decide the result of `buy`. */
+export const FAKE_STORE_BEHAVIORS = [
+  'active',
+  'pending',
+  'declined',
+  'cancelled',
+  'limit_reached',
+  'unavailable',
+] as const;
+
+export type FakeStoreBehavior = (typeof FAKE_STORE_BEHAVIORS)[number];
+
+export interface FakePassStoreOptions {
+  /** The time source, in milliseconds since the Unix epoch. Defaults to `Date.now`. */
+  getNow?: () => number;
+  /** The purchases that the store account already has. */
+  purchases?: StorePurchase[];
+  /** Receives the account's purchases after each change, to persist them across restarts. */
+  onChange?: (purchases: StorePurchase[]) => void;
+}
+
+/** An in-memory store account with a movable clock, for tests and the development entries. */
+export class FakePassStore implements PassStore {
+  behavior: FakeStoreBehavior = 'active';
+  purchases: StorePurchase[];
+
+  private clockOffsetMs = 0;
+  private readonly listeners = new Set<() => void>();
+  private readonly options: FakePassStoreOptions;
+
+  constructor(options: FakePassStoreOptions = {}) {
+    this.options = options;
+    this.purchases = options.purchases ?? [];
+  }
+
+  /** Returns the time source's time plus the offset of `advanceClock`. */
+  readonly getNow = (): number => (this.options.getNow ?? Date.now)() + this.clockOffsetMs;
+
+  /** Moves the store's clock by `dayCount` days; a negative count moves it back. */
+  advanceClock(dayCount: number): void {
+    this.clockOffsetMs += dayCount * DAY_MS;
+  }
+
+  /** Adds an unfinished purchase at the current time, as if the app had missed the result. */
+  addPurchase(status: PurchaseStatus = 'purchased'): StorePurchase {
+    const purchasedAt = this.getNow();
+    const transactionId = `fake-${purchasedAt}-${this.purchases.length + 1}`;
+    const { productId } = PRODUCT;
+    const purchase = { transactionId, productId, purchasedAt, status, isFinished: false };
+    this.setPurchases([...this.purchases, purchase]);
+    return purchase;
+  }
+
+  /** Completes each pending purchase at the current time and notifies subscribers. */
+  approvePendingPurchases(): void {
+    const changes = { status: 'purchased', purchasedAt: this.getNow() } as const;
+    this.updatePurchases(purchase => purchase.status === 'pending', changes);
+    this.listeners.forEach(listener => listener());
+  }
+
+  /** Revokes one purchase and notifies subscribers. */
+  refundPurchase(transactionId: string): void {
+    this.updatePurchases(purchase => purchase.transactionId === transactionId, {
+      status: 'revoked',
+    });
+    this.listeners.forEach(listener => listener());
+  }
+
+  async getProduct(): Promise<PassProduct> {
+    this.assertAvailable();
+    return PRODUCT;
+  }
+
+  async buy(): Promise<StoreResult> {
+    const outcome = this.completePayment();
+    return { ...outcome, ...(await this.listPurchases()) };
+  }
+
+  async restore(): Promise<StoreResult> {
+    return toRestoreResult(await this.listPurchases(), this.getNow());
+  }
+
+  async listPurchases(): Promise<StorePurchaseList> {
+    this.assertAvailable();
+    return { purchases: this.purchases, isExhaustive: false };
+  }
+
+  async finish(transactionId: string): Promise<void> {
+    this.assertAvailable();
+    this.updatePurchases(purchase => purchase.transactionId === transactionId, {
+      isFinished: true,
+    });
+  }
+
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private completePayment(): StoreOutcome {
+    const behavior = this.assertAvailable();
+    if (behavior === 'active' || behavior === 'pending') {
+      this.addPurchase(behavior === 'active' ? 'purchased' : 'pending');
+      return { status: behavior };
+    }
+    return { status: 'refused', reason: behavior };
+  }
+
+  private assertAvailable(): Exclude<FakeStoreBehavior, 'unavailable'> {
+    if (this.behavior === 'unavailable') {
+      throw new Error('FakePassStore.behavior is "unavailable".');
+    }
+    return this.behavior;
+  }
+
+  private updatePurchases(
+    isMatch: (purchase: StorePurchase) => boolean,
+    changes: Partial<StorePurchase>,
+  ): void {
+    this.setPurchases(
+      this.purchases.map(purchase => (isMatch(purchase) ? { ...purchase, ...changes } : purchase)),
+    );
+  }
+
+  private setPurchases(purchases: StorePurchase[]): void {
+    this.purchases = purchases;
+    this.options.onChange?.(purchases);
+  }
+}
