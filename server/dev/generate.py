@@ -11,12 +11,14 @@ from orlio.fx.fees import get_fee_rules
 from orlio.main import create_app
 from orlio.services import create_services
 from orlio.settings import Settings
+from orlio.zones.service import load_bundled_zones
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 GENERATED_DIRECTORY = SERVER_DIRECTORY.parent / "src" / "generated"
 
 BUNDLED_DATA: dict[str, Callable[[], object]] = {
     "feeRules.json": get_fee_rules,
+    "zones.json": load_bundled_zones,
 }  # fmt: skip
 """For each file in src/generated, the function that returns its content."""
 

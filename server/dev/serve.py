@@ -16,9 +16,11 @@ from orlio.logs import configure_logging
 from orlio.main import create_app
 from orlio.services import Services
 from orlio.settings import Settings, load_settings
+from orlio.zones.service import publish_bundled_zones_unless_replaced
 
 
 async def _load_initial_data(services: Services) -> None:
+    await publish_bundled_zones_unless_replaced(services)
     for job in JOBS:
         await run_job(job, services)
 

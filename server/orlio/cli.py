@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import Awaitable, Callable
-from typing import TypeVar
+from typing import BinaryIO, TypeVar
 
 import click
 
@@ -12,6 +12,8 @@ from orlio.jobs.runner import JobOutcome, run_job
 from orlio.logs import configure_logging
 from orlio.services import Services, create_services
 from orlio.settings import load_settings
+from orlio.zones.geojson import MAX_FILE_BYTES, ZoneImportError, parse_zones
+from orlio.zones.service import load_bundled_zones, publish_zones
 
 ResultT = TypeVar("ResultT")
 
@@ -34,6 +36,21 @@ def run_with_services(action: Callable[[Services], Awaitable[ResultT]]) -> Resul
 @click.group()
 def cli() -> None:
     """Run one of Orlio's jobs once. The exit status is 1 if it fails."""
+
+
+@cli.command("import-zones")
+@click.argument("file", type=click.File("rb"), required=False)
+def import_zones(file: BinaryIO | None) -> None:
+    """Replace the risk zones with those of a GeoJSON FILE, by default the bundled list."""
+    try:
+        zones = parse_zones(file.read(MAX_FILE_BYTES + 1)) if file else load_bundled_zones()
+    except ZoneImportError as error:
+        raise click.ClickException(f"No zone was imported.\n{error}") from None
+    run_with_services(lambda services: publish_zones(services, zones, is_bundled=file is None))
+    high_count = sum(zone.level == "high" for zone in zones)
+    click.echo(
+        f"Imported {len(zones)} zones: {high_count} high, {len(zones) - high_count} elevated."
+    )
 
 
 def _create_job_command(job: Job) -> click.Command:

@@ -14,6 +14,7 @@ from orlio.logs import configure_logging
 from orlio.middleware import BodyLimitErrorMiddleware
 from orlio.services import Services, create_services
 from orlio.settings import load_settings
+from orlio.zones.router import router as zones_router
 
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
 """The body limit of a route that declares no `max_body_size` of its own."""
@@ -21,6 +22,7 @@ DEFAULT_MAX_BODY_BYTES = 64 * 1024
 INSTALL_ROUTERS: list[APIRouter] = [
     fx_router,
     geo_router,
+    zones_router,
 ]  # fmt: skip
 """The routers whose routes require an install id."""
 

@@ -1,0 +1,1 @@
+"""Risk zones: the curated areas where vehicle break-ins have been reported."""
