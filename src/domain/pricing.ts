@@ -116,7 +116,12 @@ export function calculateBreakdown({
   };
 }
 
-/** Adds `amounts` without binary floating-point error. */
+/** Adds amounts of at most two decimals, in whole cents to avoid floating-point error. */
 export function sumAmounts(amounts: readonly number[]): number {
-  return amounts.reduce((total, amount) => total.plus(amount), Big(0)).toNumber();
+  return amounts.reduce((totalCents, amount) => totalCents + Math.round(amount * 100), 0) / 100;
+}
+
+/** Converts `amountUsd` at `fxRate`, rounded to the decimals of `currency`. */
+export function convertAmount(amountUsd: number, fxRate: number, currency: string): number {
+  return roundAmount(Big(amountUsd).times(fxRate), currency).toNumber();
 }

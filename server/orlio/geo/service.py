@@ -8,7 +8,8 @@ from babel.core import get_global
 @cache
 def _get_country_codes() -> frozenset[str]:
     # CLDR assigns a time zone to every inhabited country, and none to a placeholder such as EU.
-    return frozenset(get_global("territory_zones")) - {"001", "ZZ"}
+    # XK is the user-assigned code under which CDNs and IP databases report Kosovo.
+    return frozenset(get_global("territory_zones")) - {"001", "ZZ"} | {"XK"}
 
 
 def parse_country_code(value: str | None) -> str | None:
