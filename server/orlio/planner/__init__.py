@@ -1,0 +1,1 @@
+"""Wait forecasts, the order of a trip's days, and the order of a day's stops."""
