@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from dev.country_locator import FakeCountryLocator
+from dev.fake_wait_feed import FakeWaitFeed
 from dev.fx_feed import FakeFxFeed
 from orlio.services import Services, create_services
 from orlio.settings import Settings
@@ -16,4 +17,5 @@ def create_development_services(settings: Settings) -> Services:
         fx_feed=services.fx_feed or FakeFxFeed(),
         country_locator=services.country_locator or FakeCountryLocator(),
         is_sample_data_allowed=True,
+        wait_feed=services.wait_feed or FakeWaitFeed(services.clock),
     )

@@ -14,12 +14,14 @@ from orlio.logs import configure_logging
 from orlio.middleware import BodyLimitErrorMiddleware
 from orlio.services import Services, create_services
 from orlio.settings import load_settings
+from orlio.waits.router import router as waits_router
 from orlio.zones.router import router as zones_router
 
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
 """The body limit of a route that declares no `max_body_size` of its own."""
 
 INSTALL_ROUTERS: list[APIRouter] = [
+    waits_router,
     fx_router,
     geo_router,
     zones_router,

@@ -43,6 +43,8 @@ class Settings(BaseSettings):
 
     waits_feed_url: BaseUrl | None = None
     waits_feed_api_key: SecretStr | None = None
+    waits_credit_text: str = "Powered by ThemeParks.wiki"
+    waits_credit_url: BaseUrl = "https://themeparks.wiki"
     fx_feed_url: BaseUrl | None = None
 
     llm_base_url: BaseUrl | None = None

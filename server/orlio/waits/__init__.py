@@ -1,0 +1,1 @@
+"""Live waits, park hours and wait history."""
