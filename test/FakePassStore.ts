@@ -1,3 +1,4 @@
+import type { FakeClock } from '../dev/fakes/FakeClock';
 import { DAY_MS, type PurchaseStatus } from '../src/domain/entitlement';
 import type {
   PassProduct,
@@ -24,8 +25,6 @@ export const FAKE_STORE_BEHAVIORS = [
 export type FakeStoreBehavior = (typeof FAKE_STORE_BEHAVIORS)[number];
 
 export interface FakePassStoreOptions {
-  /** The time source, in milliseconds since the Unix epoch. Defaults to `Date.now`. */
-  getNow?: () => number;
   /** The purchases that the store account already has. */
   purchases?: StorePurchase[];
   /** Receives the account's purchases after each change, to persist them across restarts. */
@@ -37,26 +36,23 @@ export class FakePassStore implements PassStore {
   behavior: FakeStoreBehavior = 'active';
   purchases: StorePurchase[];
 
-  private clockOffsetMs = 0;
   private readonly listeners = new Set<() => void>();
-  private readonly options: FakePassStoreOptions;
 
-  constructor(options: FakePassStoreOptions = {}) {
-    this.options = options;
+  constructor(
+    readonly clock: FakeClock,
+    private readonly options: FakePassStoreOptions = {},
+  ) {
     this.purchases = options.purchases ?? [];
   }
 
-  /** Returns the time source's time plus the offset of `advanceClock`. */
-  readonly getNow = (): number => (this.options.getNow ?? Date.now)() + this.clockOffsetMs;
-
-  /** Moves the store's clock by `dayCount` days; a negative count moves it back. */
+  /** Moves the clock by `dayCount` days; a negative count moves it back. */
   advanceClock(dayCount: number): void {
-    this.clockOffsetMs += dayCount * DAY_MS;
+    this.clock.advanceBy(dayCount * DAY_MS);
   }
 
   /** Adds an unfinished purchase at the current time, as if the app had missed the result. */
   addPurchase(status: PurchaseStatus = 'purchased'): StorePurchase {
-    const purchasedAt = this.getNow();
+    const purchasedAt = this.clock.getNow().getTime();
     const transactionId = `fake-${purchasedAt}-${this.purchases.length + 1}`;
     const { productId } = PRODUCT;
     const purchase = { transactionId, productId, purchasedAt, status, isFinished: false };
@@ -66,7 +62,7 @@ export class FakePassStore implements PassStore {
 
   /** Completes each pending purchase at the current time and notifies subscribers. */
   approvePendingPurchases(): void {
-    const changes = { status: 'purchased', purchasedAt: this.getNow() } as const;
+    const changes = { status: 'purchased', purchasedAt: this.clock.getNow().getTime() } as const;
     this.updatePurchases(purchase => purchase.status === 'pending', changes);
     this.listeners.forEach(listener => listener());
   }
@@ -90,7 +86,7 @@ export class FakePassStore implements PassStore {
   }
 
   async restore(): Promise<StoreResult> {
-    return toRestoreResult(await this.listPurchases(), this.getNow());
+    return toRestoreResult(await this.listPurchases(), this.clock.getNow().getTime());
   }
 
   async listPurchases(): Promise<StorePurchaseList> {

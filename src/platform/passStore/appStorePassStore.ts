@@ -1,3 +1,4 @@
+import type { Clock } from '../clock';
 import type { PassStore, StorePurchaseList } from './PassStore';
 import type { Spec } from './specs/NativePassBilling';
 import { toRestoreResult, toStoreOutcome } from './storeResults';
@@ -5,8 +6,8 @@ import { toRestoreResult, toStoreOutcome } from './storeResults';
 /** A non-renewing subscription in App Store Connect. */
 export const APP_STORE_PRODUCT_ID = 'trip_pass';
 
-/** Sells the pass through StoreKit 2. `getNow` returns milliseconds since the Unix epoch. */
-export function createAppStorePassStore(billing: Spec, getNow: () => number): PassStore {
+/** Sells the pass through StoreKit 2. */
+export function createAppStorePassStore(billing: Spec, clock: Clock): PassStore {
   // StoreKit may omit older non-renewing purchases, and it reports a refund explicitly.
   const isExhaustive = false;
 
@@ -36,7 +37,7 @@ export function createAppStorePassStore(billing: Spec, getNow: () => number): Pa
       if (!isSynced) {
         return { status: 'refused', reason: 'cancelled', purchases: [], isExhaustive };
       }
-      return toRestoreResult(await listPurchases(), getNow());
+      return toRestoreResult(await listPurchases(), clock.getNow().getTime());
     },
 
     subscribe(listener) {

@@ -1,4 +1,5 @@
 import { computePassTerm } from '../../domain/entitlement';
+import type { Clock } from '../clock';
 import type { PassStore, StorePurchase, StorePurchaseList } from './PassStore';
 import type { Spec } from './specs/NativePassBilling';
 import { toRestoreResult, toStoreOutcome } from './storeResults';
@@ -9,8 +10,8 @@ import { toRestoreResult, toStoreOutcome } from './storeResults';
  */
 export const PLAY_PRODUCT_IDS = ['trip_pass_1', 'trip_pass_2', 'trip_pass_3'] as const;
 
-/** Sells the pass through Play Billing. `getNow` returns milliseconds since the Unix epoch. */
-export function createPlayPassStore(billing: Spec, getNow: () => number): PassStore {
+/** Sells the pass through Play Billing. */
+export function createPlayPassStore(billing: Spec, clock: Clock): PassStore {
   // Reported with each list, so that their absence from the store is not read as a refund.
   const consumedPurchases: StorePurchase[] = [];
 
@@ -26,7 +27,7 @@ export function createPlayPassStore(billing: Spec, getNow: () => number): PassSt
   /** Consumes `purchases` if all of them have expired. Returns those that remain owned. */
   async function consumeExpiredPurchases(purchases: StorePurchase[]): Promise<StorePurchase[]> {
     const term = computePassTerm([...consumedPurchases, ...purchases]);
-    if (term === null || getNow() < term.expiresAt) {
+    if (term === null || clock.getNow().getTime() < term.expiresAt) {
       return purchases;
     }
     for (const purchase of purchases) {
@@ -39,7 +40,8 @@ export function createPlayPassStore(billing: Spec, getNow: () => number): PassSt
   return {
     getProduct: () => billing.getProduct(PLAY_PRODUCT_IDS[0]),
     listPurchases: async () => createList(await getOwnedPurchases()),
-    restore: async () => toRestoreResult(createList(await getOwnedPurchases()), getNow()),
+    restore: async () =>
+      toRestoreResult(createList(await getOwnedPurchases()), clock.getNow().getTime()),
     finish: transactionId => billing.finishPurchase(transactionId),
 
     async buy() {

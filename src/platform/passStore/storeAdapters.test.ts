@@ -1,8 +1,13 @@
+import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { createAppStorePassStore } from './appStorePassStore';
 import { createPlayPassStore } from './playPassStore';
 import type { NativePurchase, NativePurchaseResult, Spec } from './specs/NativePassBilling';
 
 const DAY = 86_400_000;
+
+function createClock(day: number) {
+  return new FakeClock(new Date(day * DAY));
+}
 
 function createPurchase(productId: string, day: number, status = 'purchased'): NativePurchase {
   const transactionId = `${productId}-day-${day}`;
@@ -29,7 +34,7 @@ describe.each([
   ['Google Play', createPlayPassStore, 'trip_pass_1'],
 ])('%s', (_name, createStore, productId) => {
   test("returns the store's price", async () => {
-    const store = createStore(createBillingStub([]).billing, () => 0);
+    const store = createStore(createBillingStub([]).billing, createClock(0));
 
     expect(await store.getProduct()).toEqual({ productId, displayPrice: '$9.99' });
   });
@@ -43,14 +48,17 @@ describe.each([
   ] as const)('maps the purchase outcome %s (%#)', async (outcome, purchases, expected) => {
     const { billing } = createBillingStub([], { outcome, purchases: [...purchases] });
 
-    expect(await createStore(billing, () => 0).buy()).toMatchObject({ ...expected, purchases });
+    expect(await createStore(billing, createClock(0)).buy()).toMatchObject({
+      ...expected,
+      purchases,
+    });
   });
 
   test('leaves a new purchase unfinished', async () => {
     const purchases = [createPurchase(productId, 0)];
     const { billing } = createBillingStub([], { outcome: 'completed', purchases });
 
-    await createStore(billing, () => 0).buy();
+    await createStore(billing, createClock(0)).buy();
 
     expect(billing.finishPurchase).not.toHaveBeenCalled();
   });
@@ -59,7 +67,10 @@ describe.each([
     const [earlier, latest] = [createPurchase(productId, 0), createPurchase(productId, 20)];
     const { billing } = createBillingStub([earlier], { outcome: 'completed', purchases: [latest] });
 
-    expect((await createStore(billing, () => 20 * DAY).buy()).purchases).toEqual([earlier, latest]);
+    expect((await createStore(billing, createClock(20)).buy()).purchases).toEqual([
+      earlier,
+      latest,
+    ]);
   });
 
   test.each([
@@ -68,26 +79,28 @@ describe.each([
   ])('restores a purchase of day 0 on day %d', async (day, expected) => {
     const { billing } = createBillingStub([createPurchase(productId, 0)]);
 
-    expect(await createStore(billing, () => day * DAY).restore()).toMatchObject(expected);
+    expect(await createStore(billing, createClock(day)).restore()).toMatchObject(expected);
   });
 
   test('ignores purchases of other products', async () => {
     const { billing } = createBillingStub([createPurchase('sticker_pack', 0)]);
 
-    expect((await createStore(billing, () => 0).listPurchases()).purchases).toEqual([]);
+    expect((await createStore(billing, createClock(0)).listPurchases()).purchases).toEqual([]);
   });
 
   test('rejects when the query fails', async () => {
     const { billing } = createBillingStub([]);
     billing.getPurchases.mockRejectedValue(new Error('unavailable'));
 
-    await expect(createStore(billing, () => 0).listPurchases()).rejects.toThrow('unavailable');
+    await expect(createStore(billing, createClock(0)).listPurchases()).rejects.toThrow(
+      'unavailable',
+    );
   });
 
   test('removes the native listener on unsubscribe', () => {
     const { billing, subscription } = createBillingStub([]);
 
-    createStore(billing, () => 0).subscribe(() => {})();
+    createStore(billing, createClock(0)).subscribe(() => {})();
 
     expect(subscription.remove).toHaveBeenCalledTimes(1);
   });
@@ -97,13 +110,13 @@ describe('App Store only', () => {
   test('lists purchases without the sign-in prompt', async () => {
     const { billing } = createBillingStub([]);
 
-    await createAppStorePassStore(billing, () => 0).listPurchases();
+    await createAppStorePassStore(billing, createClock(0)).listPurchases();
 
     expect(billing.syncAccount).not.toHaveBeenCalled();
   });
 
   test('does not treat an omitted purchase as refunded', async () => {
-    const store = createAppStorePassStore(createBillingStub([]).billing, () => 0);
+    const store = createAppStorePassStore(createBillingStub([]).billing, createClock(0));
 
     expect((await store.listPurchases()).isExhaustive).toBe(false);
   });
@@ -112,7 +125,7 @@ describe('App Store only', () => {
     const { billing } = createBillingStub([]);
     billing.syncAccount.mockResolvedValue(false);
 
-    expect(await createAppStorePassStore(billing, () => 0).restore()).toMatchObject({
+    expect(await createAppStorePassStore(billing, createClock(0)).restore()).toMatchObject({
       status: 'refused',
       reason: 'cancelled',
     });
@@ -123,7 +136,7 @@ describe('Google Play only', () => {
   const threePurchases = [1, 2, 3].map(index => createPurchase(`trip_pass_${index}`, index));
 
   test('treats an omitted purchase as refunded', async () => {
-    const store = createPlayPassStore(createBillingStub([]).billing, () => 0);
+    const store = createPlayPassStore(createBillingStub([]).billing, createClock(0));
 
     expect((await store.listPurchases()).isExhaustive).toBe(true);
   });
@@ -131,7 +144,7 @@ describe('Google Play only', () => {
   test('buys the first product that is not owned', async () => {
     const { billing } = createBillingStub([threePurchases[0]!, threePurchases[2]!]);
 
-    await createPlayPassStore(billing, () => 10 * DAY).buy();
+    await createPlayPassStore(billing, createClock(10)).buy();
 
     expect(billing.purchase).toHaveBeenCalledWith('trip_pass_2');
   });
@@ -139,7 +152,7 @@ describe('Google Play only', () => {
   test('consumes nothing until the last extension has expired', async () => {
     const { billing } = createBillingStub(threePurchases);
 
-    await createPlayPassStore(billing, () => 90 * DAY).buy();
+    await createPlayPassStore(billing, createClock(90)).buy();
 
     expect(billing.consumePurchase).not.toHaveBeenCalled();
   });
@@ -147,7 +160,7 @@ describe('Google Play only', () => {
   test('refuses a fourth purchase while three are held', async () => {
     const { billing } = createBillingStub(threePurchases);
 
-    expect(await createPlayPassStore(billing, () => 90 * DAY).buy()).toMatchObject({
+    expect(await createPlayPassStore(billing, createClock(90)).buy()).toMatchObject({
       status: 'refused',
       reason: 'limit_reached',
     });
@@ -156,7 +169,7 @@ describe('Google Play only', () => {
   test('consumes expired purchases, then buys the first product again', async () => {
     const { billing } = createBillingStub(threePurchases);
 
-    await createPlayPassStore(billing, () => 91 * DAY).buy();
+    await createPlayPassStore(billing, createClock(91)).buy();
 
     expect(billing.consumePurchase).toHaveBeenCalledTimes(3);
     expect(billing.purchase).toHaveBeenCalledWith('trip_pass_1');
@@ -165,7 +178,7 @@ describe('Google Play only', () => {
   test('keeps listing a consumed purchase after the payment sheet fails', async () => {
     const { billing } = createBillingStub([createPurchase('trip_pass_1', 0)]);
     billing.purchase.mockRejectedValue(new Error('unavailable'));
-    const store = createPlayPassStore(billing, () => 31 * DAY);
+    const store = createPlayPassStore(billing, createClock(31));
     await expect(store.buy()).rejects.toThrow('unavailable');
     billing.getPurchases.mockResolvedValue([]);
 
@@ -177,7 +190,7 @@ describe('Google Play only', () => {
   test('starts no second payment while one is pending', async () => {
     const { billing } = createBillingStub([createPurchase('trip_pass_1', 0, 'pending')]);
 
-    expect((await createPlayPassStore(billing, () => DAY).buy()).status).toBe('pending');
+    expect((await createPlayPassStore(billing, createClock(1)).buy()).status).toBe('pending');
     expect(billing.purchase).not.toHaveBeenCalled();
   });
 });
