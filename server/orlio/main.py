@@ -12,6 +12,7 @@ from orlio.geo.router import router as geo_router
 from orlio.health.router import router as health_router
 from orlio.logs import configure_logging
 from orlio.middleware import BodyLimitErrorMiddleware
+from orlio.planner.router import router as planner_router
 from orlio.services import Services, create_services
 from orlio.settings import load_settings
 from orlio.waits.router import router as waits_router
@@ -25,6 +26,7 @@ INSTALL_ROUTERS: list[APIRouter] = [
     fx_router,
     geo_router,
     zones_router,
+    planner_router,
 ]  # fmt: skip
 """The routers whose routes require an install id."""
 

@@ -1,6 +1,6 @@
 """The server's outside dependencies, which an entry point hands to the API and to the jobs."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from functools import cached_property
 
 import httpx
@@ -10,6 +10,7 @@ from orlio.clock import Clock, SystemClock
 from orlio.database import SessionFactory, create_engine, create_session_factory
 from orlio.fx.feed import FxFeed, HttpFxFeed
 from orlio.geo.locator import CountryLocator, MmdbCountryLocator
+from orlio.planner.optimizer_pool import OptimizerPool
 from orlio.settings import Settings
 from orlio.waits.cache import WaitCache
 from orlio.waits.feed import HttpWaitFeed, WaitFeed
@@ -33,6 +34,7 @@ class Services:
     wait_feed: WaitFeed | None
     fx_feed: FxFeed | None
     country_locator: CountryLocator | None
+    optimizer_pool: OptimizerPool = field(default_factory=OptimizerPool)
     is_sample_data_allowed: bool = False
     """Whether rows from a stand-in feed may be served. Never true in production."""
 

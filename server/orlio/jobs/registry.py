@@ -5,6 +5,7 @@ from datetime import timedelta
 from orlio.fx.jobs import refresh_rates
 from orlio.jobs.job import Job
 from orlio.limits.jobs import prune_limits
+from orlio.planner.jobs import learn_forecasts
 from orlio.waits.jobs import prune_waits, refresh_schedules, refresh_waits
 
 JOBS: tuple[Job, ...] = (
@@ -12,6 +13,7 @@ JOBS: tuple[Job, ...] = (
     Job("refresh-schedules", refresh_schedules, interval=timedelta(hours=1)),
     Job("refresh-waits", refresh_waits, interval=timedelta(minutes=1)),
     Job("prune-waits", prune_waits, interval=timedelta(days=1)),
+    Job("learn-forecasts", learn_forecasts, interval=timedelta(days=1)),
     Job("refresh-rates", refresh_rates, interval=timedelta(hours=6)),
     Job("prune-limits", prune_limits, interval=timedelta(hours=1)),
 )  # fmt: skip
