@@ -12,6 +12,7 @@ from orlio.geo.router import router as geo_router
 from orlio.health.router import router as health_router
 from orlio.logs import configure_logging
 from orlio.middleware import BodyLimitErrorMiddleware
+from orlio.ocr.router import router as ocr_router
 from orlio.planner.router import router as planner_router
 from orlio.services import Services, create_services
 from orlio.settings import load_settings
@@ -25,6 +26,7 @@ INSTALL_ROUTERS: list[APIRouter] = [
     waits_router,
     fx_router,
     geo_router,
+    ocr_router,
     zones_router,
     planner_router,
 ]  # fmt: skip

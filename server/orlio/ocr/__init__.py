@@ -1,0 +1,1 @@
+"""Price recognition in photos of tags."""
