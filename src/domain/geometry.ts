@@ -27,12 +27,15 @@ export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
 
 /** Returns the south-west and north-east corners of the box around `ring`. */
 export function getBounds(ring: Ring): { southWest: Coordinates; northEast: Coordinates } {
-  const latitudes = ring.map(([lat]) => lat);
-  const longitudes = ring.map(([, lng]) => lng);
-  return {
-    southWest: { lat: Math.min(...latitudes), lng: Math.min(...longitudes) },
-    northEast: { lat: Math.max(...latitudes), lng: Math.max(...longitudes) },
-  };
+  const southWest = { lat: Infinity, lng: Infinity };
+  const northEast = { lat: -Infinity, lng: -Infinity };
+  for (const [lat, lng] of ring) {
+    southWest.lat = Math.min(southWest.lat, lat);
+    southWest.lng = Math.min(southWest.lng, lng);
+    northEast.lat = Math.max(northEast.lat, lat);
+    northEast.lng = Math.max(northEast.lng, lng);
+  }
+  return { southWest, northEast };
 }
 
 function toClosedGeoJsonRing(ring: Ring): number[][] {
