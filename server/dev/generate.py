@@ -19,7 +19,7 @@ GENERATED_DIRECTORY = SERVER_DIRECTORY.parent / "src" / "generated"
 BUNDLED_DATA: dict[str, Callable[[], object]] = {
     "feeRules.json": get_fee_rules,
     "zones.json": load_bundled_zones,
-}  # fmt: skip
+}
 """For each file in src/generated, the function that returns its content."""
 
 

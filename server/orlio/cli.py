@@ -1,36 +1,15 @@
 """Operator commands: `python -m orlio.cli --help`."""
 
-import asyncio
-from collections.abc import Awaitable, Callable
-from typing import BinaryIO, TypeVar
+from typing import BinaryIO
 
 import click
 
 from orlio.jobs.job import Job
 from orlio.jobs.registry import JOBS
 from orlio.jobs.runner import JobOutcome, run_job
-from orlio.logs import configure_logging
-from orlio.services import Services, create_services
-from orlio.settings import load_settings
+from orlio.lifecycle import run_with_services
 from orlio.zones.geojson import MAX_FILE_BYTES, ZoneImportError, parse_zones
 from orlio.zones.service import load_bundled_zones, publish_zones
-
-ResultT = TypeVar("ResultT")
-
-
-def run_with_services(action: Callable[[Services], Awaitable[ResultT]]) -> ResultT:
-    """Run `action` on the production services, and close them afterwards."""
-    settings = load_settings()
-    configure_logging(settings.log_level)
-
-    async def run_action() -> ResultT:
-        services = create_services(settings)
-        try:
-            return await action(services)
-        finally:
-            await services.close()
-
-    return asyncio.run(run_action())
 
 
 @click.group()

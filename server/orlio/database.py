@@ -9,6 +9,15 @@ from orlio.settings import Settings
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
 
+# Without these libpq parameters, a host that vanishes holds a connection for many minutes.
+_CONNECTION_PARAMETERS = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "keepalives_count": 2,
+    "tcp_user_timeout": 15_000,
+}
+
 SessionFactory = async_sessionmaker[AsyncSession]
 
 
@@ -27,7 +36,7 @@ def create_engine(settings: Settings) -> AsyncEngine:
         pool_pre_ping=True,
         # Statement parameters can hold users' text, which must stay out of error messages.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=_CONNECTION_PARAMETERS,
     )
 
 

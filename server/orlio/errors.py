@@ -22,7 +22,12 @@ DATABASE_ERRORS = (
 )
 """The errors that mean PostgreSQL is unreachable or overloaded."""
 
-_CODE_BY_STATUS = {404: "not_found", 405: "method_not_allowed", 413: "body_too_large"}
+_CODE_BY_STATUS = {
+    404: "not_found",
+    405: "method_not_allowed",
+    408: "request_timeout",
+    413: "body_too_large",
+}
 
 
 class ErrorResponse(ApiSchema):

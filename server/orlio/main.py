@@ -1,8 +1,5 @@
 """The API. In production: `uvicorn orlio.main:create_app --factory`."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
-
 from fastapi import APIRouter, Depends, FastAPI
 
 from orlio.dependencies import get_install_id
@@ -10,12 +7,11 @@ from orlio.errors import ErrorResponse, add_error_handlers
 from orlio.fx.router import router as fx_router
 from orlio.geo.router import router as geo_router
 from orlio.health.router import router as health_router
-from orlio.logs import configure_logging
-from orlio.middleware import BodyLimitErrorMiddleware
+from orlio.lifecycle import close_services_on_shutdown, load_services
+from orlio.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from orlio.ocr.router import router as ocr_router
 from orlio.planner.router import router as planner_router
-from orlio.services import Services, create_services
-from orlio.settings import load_settings
+from orlio.services import Services
 from orlio.waits.router import router as waits_router
 from orlio.zones.router import router as zones_router
 
@@ -29,35 +25,25 @@ INSTALL_ROUTERS: list[APIRouter] = [
     ocr_router,
     zones_router,
     planner_router,
-]  # fmt: skip
+]
 """The routers whose routes require an install id."""
-
-
-@asynccontextmanager
-async def _close_services_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
-    yield
-    await app.state.services.close()
 
 
 def create_app(services: Services | None = None) -> FastAPI:
     """Create the API on `services`, by default the production ones from the environment."""
-    if services is None:
-        settings = load_settings()
-        configure_logging(settings.log_level)
-        services = create_services(settings)
-
     app = FastAPI(
         title="Orlio API",
         version="1.0.0",
         description="Every route but `/health` requires the header `X-Install-Id: <uuid>`.",
-        lifespan=_close_services_on_shutdown,
+        lifespan=close_services_on_shutdown,
         openapi_url=None,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
     )
-    app.state.services = services
+    app.state.services = services or load_services()
     add_error_handlers(app)
-    app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     app.include_router(health_router)
     for router in INSTALL_ROUTERS:
         app.include_router(

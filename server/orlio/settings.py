@@ -38,7 +38,8 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, frozen=True)
 
     database_url: str = Field(repr=False)
-    database_pool_size: PositiveInt = 10
+    # A job holds one connection for its lock and needs another for its work.
+    database_pool_size: int = Field(default=10, ge=2)
     redis_url: RedisDsn | None = Field(default=None, repr=False)
 
     waits_feed_url: BaseUrl | None = None

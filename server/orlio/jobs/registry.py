@@ -16,4 +16,4 @@ JOBS: tuple[Job, ...] = (
     Job("learn-forecasts", learn_forecasts, interval=timedelta(days=1)),
     Job("refresh-rates", refresh_rates, interval=timedelta(hours=6)),
     Job("prune-limits", prune_limits, interval=timedelta(hours=1)),
-)  # fmt: skip
+)

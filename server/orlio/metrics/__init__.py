@@ -1,0 +1,1 @@
+"""Prometheus metrics, served apart from the public API."""
