@@ -7,6 +7,7 @@ from pathlib import Path
 from fastapi.encoders import jsonable_encoder
 
 from dev.database import DEFAULT_DATABASE_URL
+from orlio.catalog.export import export_parks
 from orlio.fx.fees import get_fee_rules
 from orlio.main import create_app
 from orlio.services import create_services
@@ -17,6 +18,7 @@ SERVER_DIRECTORY = Path(__file__).parent.parent
 GENERATED_DIRECTORY = SERVER_DIRECTORY.parent / "src" / "generated"
 
 BUNDLED_DATA: dict[str, Callable[[], object]] = {
+    "parks.json": export_parks,
     "feeRules.json": get_fee_rules,
     "zones.json": load_bundled_zones,
 }

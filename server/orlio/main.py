@@ -2,6 +2,7 @@
 
 from fastapi import APIRouter, Depends, FastAPI
 
+from orlio.catalog.router import router as catalog_router
 from orlio.dependencies import get_install_id
 from orlio.errors import ErrorResponse, add_error_handlers
 from orlio.fx.router import router as fx_router
@@ -19,6 +20,7 @@ DEFAULT_MAX_BODY_BYTES = 64 * 1024
 """The body limit of a route that declares no `max_body_size` of its own."""
 
 INSTALL_ROUTERS: list[APIRouter] = [
+    catalog_router,
     waits_router,
     fx_router,
     geo_router,
