@@ -31,7 +31,8 @@ module.exports = {
   rules: {
     curly: 'error',
     'no-nested-ternary': 'error',
-    'no-void': ['error', { allowAsStatement: true }],
+    // `void` marks a promise that is deliberately not awaited.
+    'no-void': 'off',
     'import/no-duplicates': 'error',
   },
   overrides: [

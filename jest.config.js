@@ -2,7 +2,7 @@ const esmPackagePatterns = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@gorhom',
+  
   '@formatjs',
   'country-flag-icons',
   'standard-navigation',
@@ -17,9 +17,6 @@ module.exports = {
   testPathIgnorePatterns: ['<rootDir>/test/native/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  moduleNameMapper: {
-    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
-  },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${esmPackagePatterns.join('|')}|lucide-react-native)/)`,

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import type { PreviewServices } from '../previewServices';
+import { PanelSelect } from './PanelSelect';
+
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
+
+const CLOCK_OFFSETS_MS = {
+  Now: 0,
+  '7 hours ahead': 7 * HOUR_MS,
+  '1 day ahead': DAY_MS,
+  '20 days ahead': 20 * DAY_MS,
+  '31 days ahead': 31 * DAY_MS,
+};
+
+export interface ControlPanelProps {
+  services: PreviewServices;
+}
+
+/** Controls for the stand-ins, shown beside the phone on a desktop. */
+export function ControlPanel({ services }: ControlPanelProps): ReactNode {
+  return (
+    <>
+      <h1>Device controls</h1>
+      <PanelSelect
+        label="Network"
+        options={{ Online: true, Offline: false }}
+        onChange={services.onlineState.setValue}
+      />
+      <PanelSelect
+        label="Clock"
+        options={CLOCK_OFFSETS_MS}
+        onChange={offsetMs => services.clock.setNow(new Date(Date.now() + offsetMs))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { v4 as createUuid } from 'uuid';
+import { createHttpApis } from '../../src/api/apis';
+import type { MutableObservable } from '../../src/platform/observable';
+import type { Services } from '../../src/services';
+import { FakeClock } from '../fakes/FakeClock';
+import { FakeDevice } from '../fakes/FakeDevice';
+import { createStubForegroundState, createStubOnlineState } from './browserState';
+
+/** The services, typed as the stand-ins that the panel and the browser tests control. */
+export interface PreviewServices extends Services {
+  clock: FakeClock;
+  foregroundState: MutableObservable<boolean>;
+  onlineState: MutableObservable<boolean>;
+}
+
+/** Builds services that use the real server at `apiBaseUrl`, with stand-ins for device parts. */
+export function createPreviewServices(apiBaseUrl: string): PreviewServices {
+  const clock = new FakeClock();
+  const device = new FakeDevice(navigator.language);
+  device.openUrl = async url => {
+    window.open(url, '_blank', 'noopener');
+  };
+  return {
+    clock,
+    createApis: session => createHttpApis(apiBaseUrl, session),
+    createId: () => createUuid(),
+    device,
+    foregroundState: createStubForegroundState(),
+    onlineState: createStubOnlineState(),
+    storage: createAsyncStorage('orlio'),
+  };
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/tokens';
+
+export interface ButtonRowProps {
+  children: ReactNode;
+}
+
+/** Lays buttons side by side, and stacks them when their labels do not fit. */
+export function ButtonRow({ children }: ButtonRowProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, child => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,31 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme/tokens';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+
+export interface ErrorScreenProps {
+  onRetry: () => void;
+}
+
+/** Replaces the app after a render error or a failed launch. */
+export function ErrorScreen({ onRetry }: ErrorScreenProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen isScrollable={false} contentStyle={styles.content}>
+      <EmptyState
+        illustration="waitsUnavailable"
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}>
+        <Button icon={RefreshCw} label={t('common.tryAgain')} onPress={onRetry} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+});

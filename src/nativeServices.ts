@@ -1,0 +1,24 @@
+// uuid needs this polyfill before it loads.
+import 'react-native-get-random-values';
+
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { v4 as createUuid } from 'uuid';
+import { createHttpApis } from './api/apis';
+import { systemClock } from './platform/clock';
+import { createNativeDevice } from './platform/device/nativeDevice';
+import { foregroundState } from './platform/foregroundState';
+import { createOnlineState } from './platform/onlineState';
+import type { Services } from './services';
+
+/** Builds the services of a phone, for the server at `apiBaseUrl`. */
+export function createNativeServices(apiBaseUrl: string): Services {
+  return {
+    clock: systemClock,
+    createApis: session => createHttpApis(apiBaseUrl, session),
+    createId: () => createUuid(),
+    device: createNativeDevice(),
+    foregroundState,
+    onlineState: createOnlineState(),
+    storage: createAsyncStorage('orlio'),
+  };
+}

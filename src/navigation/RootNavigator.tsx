@@ -1,0 +1,38 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useMemo } from 'react';
+import { StatusBar } from 'react-native';
+import { useSetting } from '../hooks/useSettings';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { useTheme } from '../theme/useTheme';
+import type { RootStackParamList } from './routes/rootRoutes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactNode {
+  const { colors, isDark } = useTheme();
+  const isOnboarded = useSetting('onboarded');
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors, isDark]);
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isOnboarded ? (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          </Stack.Group>
+        ) : (
+          <Stack.Group>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,6 @@
+export type ParksStackParamList = {
+  ParksHome: undefined;
+};
+
+/** The routes of this stack that show the tab bar. */
+export const PARKS_TAB_BAR_ROUTES: (keyof ParksStackParamList)[] = ['ParksHome'];

@@ -1,0 +1,25 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { ParksStackParamList } from '../routes/parksRoutes';
+
+const Stack = createNativeStackNavigator<ParksStackParamList>();
+
+function ParksHomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen hasTabBar>
+      <ScreenHeader title={t('common.tabs.Parks')} />
+    </Screen>
+  );
+}
+
+export function ParksStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="ParksHome" component={ParksHomeScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,18 @@
+import type { Apis } from './api/apis';
+import type { ApiSession } from './api/httpClient';
+import type { Clock } from './platform/clock';
+import type { Device } from './platform/device/device';
+import type { Observable } from './platform/observable';
+import type { KeyValueStorage } from './storage/RecordStore';
+
+/** Everything that touches the device, the network or the clock. The entry point hands it in. */
+export interface Services {
+  clock: Clock;
+  createApis: (session: ApiSession) => Apis;
+  /** Returns a new UUID. */
+  createId: () => string;
+  device: Device;
+  foregroundState: Observable<boolean>;
+  onlineState: Observable<boolean>;
+  storage: KeyValueStorage;
+}

@@ -1,0 +1,5 @@
+declare const stopStack: () => Promise<void>;
+
+export default function tearDownStack() {
+  return stopStack();
+}
