@@ -2,7 +2,7 @@ const esmPackagePatterns = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  
+
   '@formatjs',
   'country-flag-icons',
   'standard-navigation',

@@ -25,7 +25,12 @@ export function pressButton(name: string | RegExp) {
 }
 
 /** Launches the whole app on fakes. */
-export async function renderApp({ services = createTestServices(), settings = {}, entries, tab }: RenderOptions = {}) {
+export async function renderApp({
+  services = createTestServices(),
+  settings = {},
+  entries,
+  tab,
+}: RenderOptions = {}) {
   const initialEntries = { ...(settings && createSettingsEntry(settings)), ...entries };
   Object.entries(initialEntries).forEach(([key, text]) => services.storage.entries.set(key, text));
   render(<App services={services} />);

@@ -8,7 +8,11 @@ import { settingsRecordType } from '../src/storage/settingsStore';
 export type StorageEntries = Record<string, string>;
 
 /** Returns a record as the storage holds it. */
-export function createRecordEntry<Value>(type: RecordType<Value>, value: Value, id?: string): StorageEntries {
+export function createRecordEntry<Value>(
+  type: RecordType<Value>,
+  value: Value,
+  id?: string,
+): StorageEntries {
   return { [id === undefined ? type.name : `${type.name}/${id}`]: encodeRecord(type, value) };
 }
 

@@ -23,7 +23,9 @@ function createWorkletsPlugin(): Plugin {
           filename,
           babelrc: false,
           configFile: false,
-          parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['jsx', 'typescript'] },
+          parserOpts: {
+            plugins: filename.endsWith('.ts') ? ['typescript'] : ['jsx', 'typescript'],
+          },
           plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
           retainLines: true,
         });

@@ -2,11 +2,13 @@
 
 import json
 from collections.abc import Callable
+from functools import partial
 from pathlib import Path
 
 from fastapi.encoders import jsonable_encoder
 
 from dev.database import DEFAULT_DATABASE_URL
+from dev.regions import LOCALES_BY_LANGUAGE, get_country_currencies, get_region_names
 from orlio.catalog.export import export_parks
 from orlio.fx.fees import get_fee_rules
 from orlio.main import create_app
@@ -27,13 +29,13 @@ BUNDLED_DATA: dict[str, Callable[[], object]] = {
 
 def _write_json(path: Path, content: object) -> None:
     text = json.dumps(content, ensure_ascii=False, indent=2)
+    path.parent.mkdir(parents=True, exist_ok=True)
     path.write_text(f"{text}\n", encoding="utf-8")
 
 
 def main() -> None:
     app = create_app(create_services(Settings(database_url=DEFAULT_DATABASE_URL)))
     _write_json(SERVER_DIRECTORY / "openapi.json", app.openapi())
-    GENERATED_DIRECTORY.mkdir(parents=True, exist_ok=True)
     for file_name, get_content in BUNDLED_DATA.items():
         _write_json(GENERATED_DIRECTORY / file_name, jsonable_encoder(get_content()))
 

@@ -62,7 +62,11 @@ export function Button({
       ]}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon icon={icon} color={color} size={iconSize} />}
-      <Text isCentered variant={isSmall ? 'label' : 'titleSmall'} color={color} style={styles.label}>
+      <Text
+        isCentered
+        variant={isSmall ? 'label' : 'titleSmall'}
+        color={color}
+        style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} color={color} size={iconSize} />}

@@ -39,6 +39,11 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
-  summary: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
+  summary: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
   actions: { gap: spacing.sm },
 });

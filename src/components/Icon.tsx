@@ -22,7 +22,9 @@ export function Icon({
 }: IconProps): ReactNode {
   const { colors, tones } = useTheme();
   const stroke = tone ? tones[tone].text : colors[color];
-  return <Glyph aria-hidden size={size} color={stroke} strokeWidth={strokeWidth} style={iconStyle} />;
+  return (
+    <Glyph aria-hidden size={size} color={stroke} strokeWidth={strokeWidth} style={iconStyle} />
+  );
 }
 
 const iconStyle = { flexShrink: 0 };

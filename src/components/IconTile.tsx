@@ -15,10 +15,16 @@ export interface IconTileProps {
 }
 
 /** An icon on a tinted, rounded square. */
-export function IconTile({ icon, tone = 'primary', size = 40, children }: IconTileProps): ReactNode {
+export function IconTile({
+  icon,
+  tone = 'primary',
+  size = 40,
+  children,
+}: IconTileProps): ReactNode {
   const { tones } = useTheme();
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor: tones[tone].container }]}>
+    <View
+      style={[styles.tile, { width: size, height: size, backgroundColor: tones[tone].container }]}>
       {icon && <Icon icon={icon} tone={tone} size={Math.round(size / 2)} />}
       {children}
     </View>

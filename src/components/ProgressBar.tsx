@@ -11,7 +11,12 @@ export interface ProgressBarProps {
   trackColor?: string;
 }
 
-export function ProgressBar({ progress, label, fillColor, trackColor }: ProgressBarProps): ReactNode {
+export function ProgressBar({
+  progress,
+  label,
+  fillColor,
+  trackColor,
+}: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
   const percentage = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
   return (
@@ -23,7 +28,12 @@ export function ProgressBar({ progress, label, fillColor, trackColor }: Progress
       aria-valuemax={100}
       aria-valuenow={percentage}
       style={[styles.bar, { backgroundColor: trackColor ?? colors.surfaceContainer }]}>
-      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: fillColor ?? colors.primary }]} />
+      <View
+        style={[
+          styles.bar,
+          { width: `${percentage}%`, backgroundColor: fillColor ?? colors.primary },
+        ]}
+      />
     </View>
   );
 }

@@ -12,7 +12,10 @@ export interface SelectionMarkProps {
   isChecked: boolean;
 }
 
-function CheckMark({ isChecked, borderRadius }: SelectionMarkProps & { borderRadius: number }): ReactNode {
+function CheckMark({
+  isChecked,
+  borderRadius,
+}: SelectionMarkProps & { borderRadius: number }): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.box, { borderRadius }, isChecked && styles.checked]}>
@@ -57,6 +60,11 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.borderStrong,
   },
-  thumb: { width: 26, height: 26, borderRadius: radii.pill, backgroundColor: colors.onBrandSurface },
+  thumb: {
+    width: 26,
+    height: 26,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onBrandSurface,
+  },
   checked: { backgroundColor: colors.primary, borderColor: colors.primary },
 }));

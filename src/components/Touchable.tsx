@@ -8,7 +8,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A `Pressable` with the app's press feedback. Its default role is `button`. */
-export function Touchable({ style, role = 'button', ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  role = 'button',
+  ...pressableProps
+}: TouchableProps): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
     <Pressable

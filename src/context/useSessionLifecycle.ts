@@ -7,9 +7,7 @@ import type { Session } from './session';
 import { openSession } from './session';
 
 type SessionState =
-  | { status: 'opening' }
-  | { status: 'open'; session: Session }
-  | { status: 'failed'; i18n: I18n };
+  { status: 'opening' } | { status: 'open'; session: Session } | { status: 'failed'; i18n: I18n };
 
 async function tryOpenSession(services: Services): Promise<SessionState> {
   try {

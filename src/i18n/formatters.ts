@@ -64,10 +64,13 @@ export function createFormatters(locale: string, uses24HourClock: boolean): Form
     },
     formatDate: (time, options = DEFAULT_DATE_OPTIONS) => getDateFormat(options).format(time),
     formatTime: time => getDateFormat(timeOptions).format(time),
-    formatParkTime: time => getDateFormat({ ...timeOptions, timeZone: PARK_TIME_ZONE }).format(time),
+    formatParkTime: time =>
+      getDateFormat({ ...timeOptions, timeZone: PARK_TIME_ZONE }).format(time),
     formatCalendarDate: (isoDate, options = DEFAULT_DATE_OPTIONS) =>
       getDateFormat({ ...options, timeZone: 'UTC' }).format(new Date(`${isoDate}T12:00:00Z`)),
     formatTimeOfDay: timeOfDay =>
-      getDateFormat({ ...timeOptions, timeZone: 'UTC' }).format(new Date(`2000-01-01T${timeOfDay}:00Z`)),
+      getDateFormat({ ...timeOptions, timeZone: 'UTC' }).format(
+        new Date(`2000-01-01T${timeOfDay}:00Z`),
+      ),
   };
 }

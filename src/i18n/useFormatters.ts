@@ -6,7 +6,9 @@ import { useSetting } from '../hooks/useSettings';
 import type { Formatters } from './formatters';
 import { createFormatters } from './formatters';
 
-function createFormattersCache({ services: { device } }: Session): (language: Language) => Formatters {
+function createFormattersCache({
+  services: { device },
+}: Session): (language: Language) => Formatters {
   const formattersByLanguage: Partial<Record<Language, Formatters>> = {};
   return language =>
     (formattersByLanguage[language] ??= createFormatters(

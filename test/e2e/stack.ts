@@ -29,7 +29,12 @@ async function findFreePort() {
 }
 
 /** Starts a process and resolves once it answers at `url`. */
-async function startServer(url: string, command: string[], env: NodeJS.ProcessEnv, cleanups: Cleanup[]) {
+async function startServer(
+  url: string,
+  command: string[],
+  env: NodeJS.ProcessEnv,
+  cleanups: Cleanup[],
+) {
   const [executable = '', ...args] = command;
   const child = spawn(executable, args, { cwd: SERVER_DIRECTORY, env });
   const exit = once(child, 'close');
@@ -42,7 +47,12 @@ async function startServer(url: string, command: string[], env: NodeJS.ProcessEn
   });
 
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
-  while (!(await fetch(url).then(response => response.ok, () => false))) {
+  while (
+    !(await fetch(url).then(
+      response => response.ok,
+      () => false,
+    ))
+  ) {
     if (child.exitCode !== null || Date.now() > deadline) {
       throw new Error(`"${command.join(' ')}" did not answer at ${url}:\n${output}`);
     }
@@ -54,9 +64,13 @@ async function startApi(cleanups: Cleanup[]) {
   const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql:///orlio');
   databaseUrl.pathname = `/orlio_e2e_${randomUUID().slice(0, 8)}`;
   // Without the developer's feed and model addresses, the server uses its stand-ins.
-  const inheritedVariables = Object.entries(process.env).filter(([name]) => !/^(LLM_|SMTP_|GEO|.*_FEED_URL$)/.test(name));
+  const inheritedVariables = Object.entries(process.env).filter(
+    ([name]) => !/^(LLM_|SMTP_|GEO|.*_FEED_URL$)/.test(name),
+  );
   const env = { ...Object.fromEntries(inheritedVariables), DATABASE_URL: databaseUrl.href };
-  cleanups.push(() => runFile(PYTHON_PATH, ['-m', 'dev.database', 'drop'], { cwd: SERVER_DIRECTORY, env }));
+  cleanups.push(() =>
+    runFile(PYTHON_PATH, ['-m', 'dev.database', 'drop'], { cwd: SERVER_DIRECTORY, env }),
+  );
 
   const port = await findFreePort();
   const command = [PYTHON_PATH, '-m', 'dev.serve', '--port', String(port)];
@@ -69,7 +83,10 @@ async function startPreview(cleanups: Cleanup[]) {
   cleanups.push(() => rm(outputDirectory, { recursive: true }));
   const env = { ...process.env, NODE_ENV: 'production' };
   const options = ['--config', VITE_CONFIG_PATH, '--outDir', outputDirectory];
-  await runFile(VITE_PATH, ['build', '--minify', 'false', ...options], { cwd: PROJECT_DIRECTORY, env });
+  await runFile(VITE_PATH, ['build', '--minify', 'false', ...options], {
+    cwd: PROJECT_DIRECTORY,
+    env,
+  });
 
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}/`;

@@ -32,7 +32,9 @@ async function loadScenes(namePattern: RegExp) {
   for (const fileName of readdirSync(SCENES_DIRECTORY)) {
     const sceneModule: { scenes: Scene[] } = await import(path.join(SCENES_DIRECTORY, fileName));
     const feature = path.parse(fileName).name;
-    scenes.push(...sceneModule.scenes.map(scene => ({ ...scene, name: `${feature}-${scene.name}` })));
+    scenes.push(
+      ...sceneModule.scenes.map(scene => ({ ...scene, name: `${feature}-${scene.name}` })),
+    );
   }
   return scenes.filter(scene => namePattern.test(scene.name));
 }

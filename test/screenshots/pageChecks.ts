@@ -38,8 +38,14 @@ function findSmallTargets(page: Page) {
     const roles = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'];
     const selector = roles.map(role => `[role="${role}"]`).join();
     return [...document.querySelectorAll<HTMLElement>(selector)]
-      .filter(({ offsetWidth, offsetHeight }) => offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < minSize)
-      .map(element => `small-target: ${element.ariaLabel ?? element.textContent} (${element.offsetWidth}x${element.offsetHeight})`);
+      .filter(
+        ({ offsetWidth, offsetHeight }) =>
+          offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < minSize,
+      )
+      .map(
+        element =>
+          `small-target: ${element.ariaLabel ?? element.textContent} (${element.offsetWidth}x${element.offsetHeight})`,
+      );
   }, MIN_TOUCH_TARGET);
 }
 

@@ -11,7 +11,10 @@ export interface SceneContext {
 }
 
 /** One screen in one state. A file in `scenes/` exports a list of these as `scenes`. */
-export interface Scene extends Pick<LaunchOptions, 'settings' | 'entries' | 'arrangeServices' | 'arrangePage'> {
+export interface Scene extends Pick<
+  LaunchOptions,
+  'settings' | 'entries' | 'arrangeServices' | 'arrangePage'
+> {
   name: string;
   /** Drives the launched app into the state, and resolves when it is on screen. */
   open?: (context: SceneContext) => Promise<unknown>;

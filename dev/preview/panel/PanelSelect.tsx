@@ -8,7 +8,12 @@ export interface PanelSelectProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function PanelSelect<Value>({ label, options, initialValue, onChange }: PanelSelectProps<Value>): ReactNode {
+export function PanelSelect<Value>({
+  label,
+  options,
+  initialValue,
+  onChange,
+}: PanelSelectProps<Value>): ReactNode {
   const names = Object.keys(options);
   return (
     <label>

@@ -11,5 +11,7 @@ export interface ParkEmblemProps {
 
 export function ParkEmblem({ parkId, size, isRound = false }: ParkEmblemProps): ReactNode {
   const borderRadius = isRound ? size / 2 : size * 0.28;
-  return <Artwork xml={parkEmblems[parkId]} width={size} height={size} borderRadius={borderRadius} />;
+  return (
+    <Artwork xml={parkEmblems[parkId]} width={size} height={size} borderRadius={borderRadius} />
+  );
 }

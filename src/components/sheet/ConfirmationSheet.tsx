@@ -47,7 +47,11 @@ export function ConfirmationSheet({
       }
       footer={
         <>
-          <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={onConfirm} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            onPress={onConfirm}
+          />
           <Button label={cancelLabel ?? t('common.cancel')} variant="outlined" onPress={onCancel} />
         </>
       }>

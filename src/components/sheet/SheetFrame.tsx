@@ -1,7 +1,17 @@
 import type { ReactNode } from 'react';
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+} from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -24,7 +34,13 @@ export interface SheetFrameProps {
 }
 
 /** The scrim and the sliding panel of a sheet. */
-export function SheetFrame({ isOpen, isFullHeight, onClose, header, children }: SheetFrameProps): ReactNode {
+export function SheetFrame({
+  isOpen,
+  isFullHeight,
+  onClose,
+  header,
+  children,
+}: SheetFrameProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const bottomInsets = useBottomInsets();

@@ -29,7 +29,8 @@ export function useIsFirstInSheetQueue(isQueued: boolean): boolean {
       return undefined;
     }
     store.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
-    return () => store.setState(({ sheetIds }) => ({ sheetIds: sheetIds.filter(id => id !== sheetId) }));
+    return () =>
+      store.setState(({ sheetIds }) => ({ sheetIds: sheetIds.filter(id => id !== sheetId) }));
   }, [store, sheetId, isQueued]);
 
   return useStore(store, ({ sheetIds }) => sheetIds[0] === sheetId) && isQueued;

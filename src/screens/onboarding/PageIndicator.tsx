@@ -14,7 +14,11 @@ export function PageIndicator({ step }: PageIndicatorProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <View accessible role="img" aria-label={t('onboarding.step', { step, total: STEPS.length })} style={styles.row}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('onboarding.step', { step, total: STEPS.length })}
+      style={styles.row}>
       {STEPS.map(dotStep => (
         <View key={dotStep} style={[styles.dot, dotStep === step && styles.activeDot]} />
       ))}
