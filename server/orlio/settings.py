@@ -18,6 +18,8 @@ from pydantic import (
     model_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 LOOPBACK_NETWORKS = (ip_network("127.0.0.1"), ip_network("::1"))
 
@@ -74,6 +76,10 @@ class Settings(BaseSettings):
     def _validate_database_url(cls, value: str) -> str:
         if not value.startswith(("postgresql://", "postgres://")):
             raise ValueError("expected a URL that starts with postgresql://")
+        try:
+            make_url(value)
+        except (ArgumentError, ValueError):
+            raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE") from None
         return value
 
     @field_validator("forwarded_allow_ips", mode="before")
