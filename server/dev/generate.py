@@ -23,6 +23,11 @@ BUNDLED_DATA: dict[str, Callable[[], object]] = {
     "parks.json": export_parks,
     "feeRules.json": get_fee_rules,
     "zones.json": load_bundled_zones,
+    "regions/countryCurrencies.json": get_country_currencies,
+    **{
+        f"regions/{language}.json": partial(get_region_names, language)
+        for language in LOCALES_BY_LANGUAGE
+    },
 }
 """For each file in src/generated, the function that returns its content."""
 
