@@ -8,6 +8,7 @@ import { SheetQueue } from './components/sheet/SheetQueue';
 import { ToastProvider } from './components/toast/ToastProvider';
 import { SessionProvider } from './context/SessionProvider';
 import { useSessionLifecycle } from './context/useSessionLifecycle';
+import { usePurchaseSynchronization } from './hooks/usePurchaseSynchronization';
 import { useStorageFailureToast } from './hooks/useStorageFailureToast';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services';
@@ -49,6 +50,7 @@ export function AppContent({ services }: AppProps): ReactNode {
 
 function SessionRoot(): ReactNode {
   useStorageFailureToast();
+  usePurchaseSynchronization();
   return (
     <SheetQueue>
       <RootNavigator />

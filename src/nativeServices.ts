@@ -8,6 +8,8 @@ import { systemClock } from './platform/clock';
 import { createNativeDevice } from './platform/device/nativeDevice';
 import { foregroundState } from './platform/foregroundState';
 import { createOnlineState } from './platform/onlineState';
+import { createNativePassStore } from './platform/passStore/nativePassStore';
+import { NativeWebPage } from './platform/webPage/nativeWebPage';
 import type { Services } from './services';
 
 /** Builds the services of a phone, for the server at `apiBaseUrl`. */
@@ -19,6 +21,8 @@ export function createNativeServices(apiBaseUrl: string): Services {
     device: createNativeDevice(),
     foregroundState,
     onlineState: createOnlineState(),
+    passStore: createNativePassStore(systemClock),
     storage: createAsyncStorage('orlio'),
+    WebPage: NativeWebPage,
   };
 }

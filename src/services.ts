@@ -3,6 +3,8 @@ import type { ApiSession } from './api/httpClient';
 import type { Clock } from './platform/clock';
 import type { Device } from './platform/device/device';
 import type { Observable } from './platform/observable';
+import type { PassStore } from './platform/passStore/PassStore';
+import type { WebPageComponent } from './platform/webPage/webPage';
 import type { KeyValueStorage } from './storage/RecordStore';
 
 /** Everything that touches the device, the network or the clock. The entry point hands it in. */
@@ -14,5 +16,7 @@ export interface Services {
   device: Device;
   foregroundState: Observable<boolean>;
   onlineState: Observable<boolean>;
+  passStore: PassStore;
   storage: KeyValueStorage;
+  WebPage: WebPageComponent;
 }

@@ -13,37 +13,21 @@ import { toRestoreResult } from '../src/platform/passStore/storeResults';
 const PRODUCT: PassProduct = { productId: 'trip_pass', displayPrice: 'R$49.90' };
 
 /** `unavailable` makes every call reject; the others decide the result of `buy`. */
-export const FAKE_STORE_BEHAVIORS = [
-  'active',
-  'pending',
-  'declined',
-  'cancelled',
-  'limit_reached',
-  'unavailable',
-] as const;
-
-export type FakeStoreBehavior = (typeof FAKE_STORE_BEHAVIORS)[number];
-
-export interface FakePassStoreOptions {
-  /** The purchases that the store account already has. */
-  purchases?: StorePurchase[];
-  /** Receives the account's purchases after each change, to persist them across restarts. */
-  onChange?: (purchases: StorePurchase[]) => void;
-}
+export type FakeStoreBehavior =
+  'active' | 'pending' | 'declined' | 'cancelled' | 'limit_reached' | 'unavailable';
 
 /** An in-memory store account with a movable clock, for tests and the development entries. */
 export class FakePassStore implements PassStore {
   behavior: FakeStoreBehavior = 'active';
-  purchases: StorePurchase[];
+  purchases: StorePurchase[] = [];
 
   private readonly listeners = new Set<() => void>();
 
+  /** `onChange` receives the account's purchases after each change. */
   constructor(
     readonly clock: FakeClock,
-    private readonly options: FakePassStoreOptions = {},
-  ) {
-    this.purchases = options.purchases ?? [];
-  }
+    private readonly onChange?: (purchases: StorePurchase[]) => void,
+  ) {}
 
   /** Moves the clock by `dayCount` days; a negative count moves it back. */
   advanceClock(dayCount: number): void {
@@ -133,6 +117,6 @@ export class FakePassStore implements PassStore {
 
   private setPurchases(purchases: StorePurchase[]): void {
     this.purchases = purchases;
-    this.options.onChange?.(purchases);
+    this.onChange?.(purchases);
   }
 }

@@ -3,7 +3,9 @@ import { FakeClock } from '../dev/fakes/FakeClock';
 import { FakeDevice } from '../dev/fakes/FakeDevice';
 import { FakeGeoApi } from '../dev/fakes/FakeGeoApi';
 import { FakeStorage } from '../dev/fakes/FakeStorage';
+import { FakeWebPage } from '../dev/fakes/FakeWebPage';
 import { createObservable } from '../src/platform/observable';
+import { FakePassStore } from './FakePassStore';
 
 /** 14:06 in Orlando, on a Tuesday. */
 export const TEST_NOW = new Date('2027-03-16T18:06:00Z');
@@ -22,7 +24,9 @@ export function createTestServices() {
     device: new FakeDevice(),
     foregroundState: createObservable(true),
     onlineState: createObservable(true),
+    passStore: new FakePassStore(clock),
     storage: new FakeStorage(),
+    WebPage: FakeWebPage,
   };
 }
 

@@ -1,6 +1,8 @@
 import { NativeModules } from 'react-native';
 import { createNativeServices } from '../../src/nativeServices';
 import type { Services } from '../../src/services';
+import { createPersistentPassStore } from '../fakes/createPersistentPassStore';
+import { FakeClock } from '../fakes/FakeClock';
 
 const DEVELOPMENT_API_PORT = 8000;
 
@@ -12,5 +14,8 @@ function getApiBaseUrl(): string {
 
 /** Builds a phone's real services, with a stand-in for the store. */
 export function createDebugServices(): Services {
-  return { ...createNativeServices(getApiBaseUrl()) };
+  return {
+    ...createNativeServices(getApiBaseUrl()),
+    passStore: createPersistentPassStore(new FakeClock()),
+  };
 }

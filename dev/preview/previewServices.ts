@@ -3,15 +3,19 @@ import { v4 as createUuid } from 'uuid';
 import { createHttpApis } from '../../src/api/apis';
 import type { MutableObservable } from '../../src/platform/observable';
 import type { Services } from '../../src/services';
+import type { FakePassStore } from '../../test/FakePassStore';
+import { createPersistentPassStore } from '../fakes/createPersistentPassStore';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeDevice } from '../fakes/FakeDevice';
 import { createStubForegroundState, createStubOnlineState } from './browserState';
+import { StubWebPage } from './webPage/StubWebPage';
 
 /** The services, typed as the stand-ins that the panel and the browser tests control. */
 export interface PreviewServices extends Services {
   clock: FakeClock;
   foregroundState: MutableObservable<boolean>;
   onlineState: MutableObservable<boolean>;
+  passStore: FakePassStore;
 }
 
 /** Builds services that use the real server at `apiBaseUrl`, with stand-ins for device parts. */
@@ -28,6 +32,8 @@ export function createPreviewServices(apiBaseUrl: string): PreviewServices {
     device,
     foregroundState: createStubForegroundState(),
     onlineState: createStubOnlineState(),
+    passStore: createPersistentPassStore(clock),
     storage: createAsyncStorage('orlio'),
+    WebPage: StubWebPage,
   };
 }

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { useSetting } from '../hooks/useSettings';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { PassScreen } from '../screens/pass/PassScreen';
 import { useTheme } from '../theme/useTheme';
 import type { RootStackParamList } from './routes/rootRoutes';
 import { TabNavigator } from './TabNavigator';
@@ -26,6 +27,12 @@ export function RootNavigator(): ReactNode {
         {isOnboarded ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            {/* Not a native modal, which iOS would present above the toasts. */}
+            <Stack.Screen
+              name="Pass"
+              component={PassScreen}
+              options={{ animation: 'slide_from_bottom' }}
+            />
           </Stack.Group>
         ) : (
           <Stack.Group>

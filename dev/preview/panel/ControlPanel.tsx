@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { PreviewServices } from '../previewServices';
 import { PanelSelect } from './PanelSelect';
+import { StoreControls } from './StoreControls';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
@@ -32,6 +33,7 @@ export function ControlPanel({ services }: ControlPanelProps): ReactNode {
         options={CLOCK_OFFSETS_MS}
         onChange={offsetMs => services.clock.setNow(new Date(Date.now() + offsetMs))}
       />
+      <StoreControls passStore={services.passStore} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 export type ParksStackParamList = {
-  ParksHome: undefined;
+  ParksHome: { segment?: 'assistant' | 'waits' | 'planner' } | undefined;
 };
 
 /** The routes of this stack that show the tab bar. */

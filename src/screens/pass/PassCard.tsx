@@ -1,0 +1,181 @@
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { Illustration } from '../../components/artwork/Illustration';
+import { Badge } from '../../components/Badge';
+import { Text } from '../../components/Text';
+import { Title } from '../../components/Title';
+import type { Entitlement } from '../../domain/entitlement';
+import { useFormatters } from '../../i18n/useFormatters';
+import { usePassProduct } from '../../hooks/usePassProduct';
+import { radii, spacing } from '../../theme/tokens';
+import { createUseStyles, useTheme } from '../../theme/useTheme';
+
+/** The ground colour of the skyline illustration, which the stub continues. */
+const STUB_COLOR = '#06281D';
+const NOTCH_SIZE = 20;
+/** Below this window height, the illustration shrinks to leave room for the feature list. */
+const COMPACT_WINDOW_HEIGHT = 700;
+
+const BADGES = {
+  pending: { icon: Hourglass, tone: 'warning' },
+  active: { icon: Check, tone: 'success' },
+  expired: { icon: Clock, tone: 'neutral' },
+} as const;
+
+export interface PassCardProps {
+  entitlement: Entitlement;
+}
+
+/** The pass as a ticket: its state, and either its price or its dates. */
+export function PassCard({ entitlement }: PassCardProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { state } = entitlement;
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.titleRow}>
+        <Title color="onBrandSurface" accentColor="highlight">
+          {t('pass.title')}
+        </Title>
+        {state !== 'none' && <Badge label={t(`pass.state.${state}`)} {...BADGES[state]} />}
+      </View>
+      <Illustration name="skylineNight" width="100%" height={isCompact ? 150 : 190} />
+      <View style={styles.stub}>
+        <Svg aria-hidden width="100%" height={2}>
+          <Line
+            x1={0}
+            x2="100%"
+            y1={1}
+            y2={1}
+            stroke={colors.brandLabel}
+            strokeOpacity={0.5}
+            strokeWidth={1.5}
+            strokeDasharray="4 5"
+          />
+        </Svg>
+        <View style={styles.fields}>
+          <StubFields entitlement={entitlement} />
+        </View>
+        <View style={[styles.notch, styles.leftNotch]} />
+        <View style={[styles.notch, styles.rightNotch]} />
+      </View>
+    </View>
+  );
+}
+
+function StubFields({ entitlement }: PassCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+
+  if (entitlement.state === 'none' || entitlement.state === 'pending') {
+    const isPending = entitlement.state === 'pending';
+    return (
+      <>
+        <Field
+          label={t(isPending ? 'pass.card.starts' : 'pass.card.validFor')}
+          value={t(isPending ? 'pass.card.whenApproved' : 'pass.card.duration')}
+        />
+        <PriceField />
+      </>
+    );
+  }
+  return (
+    <>
+      <Field label={t('pass.card.bought')} value={formatDate(new Date(entitlement.purchasedAt))} />
+      <Field
+        isTrailing
+        label={t(entitlement.state === 'active' ? 'pass.card.expires' : 'pass.card.ended')}
+        value={formatDate(new Date(entitlement.expiresAt))}
+      />
+    </>
+  );
+}
+
+function PriceField(): ReactNode {
+  const { t } = useTranslation();
+  const { data: product, isError } = usePassProduct();
+  const fallback = isError ? '–' : null;
+  return (
+    <Field isTrailing label={t('pass.card.onePayment')} value={product?.displayPrice ?? fallback} />
+  );
+}
+
+interface FieldProps {
+  label: string;
+  /** Null shows the price's placeholder. */
+  value: string | null;
+  isTrailing?: boolean;
+}
+
+function Field({ label, value, isTrailing = false }: FieldProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible style={[styles.field, isTrailing && styles.trailingField]}>
+      <Text variant="caption" color="brandLabel">
+        {label}
+      </Text>
+      {value === null ? (
+        <View
+          role="progressbar"
+          aria-label={t('pass.card.loadingPrice')}
+          style={styles.placeholder}
+        />
+      ) : (
+        <Text variant="titleMedium" color="onBrandSurface">
+          {value}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles(({ colors }) => ({
+  card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.brandSurface },
+  titleRow: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingTop: 14,
+    paddingLeft: spacing.screen,
+    paddingRight: 14,
+  },
+  // The negative margin hides the seam that subpixel rounding leaves under the illustration.
+  stub: { marginTop: -1, backgroundColor: STUB_COLOR },
+  fields: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingHorizontal: 22,
+    paddingVertical: 11,
+  },
+  field: { flexShrink: 1, gap: 2 },
+  trailingField: { alignItems: 'flex-end' },
+  placeholder: {
+    width: 72,
+    height: 22,
+    borderRadius: radii.pill,
+    backgroundColor: colors.brandLabel,
+    opacity: 0.25,
+  },
+  notch: {
+    position: 'absolute',
+    top: 1 - NOTCH_SIZE / 2,
+    width: NOTCH_SIZE,
+    height: NOTCH_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.background,
+  },
+  leftNotch: { left: -NOTCH_SIZE / 2 },
+  rightNotch: { right: -NOTCH_SIZE / 2 },
+}));
