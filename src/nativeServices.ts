@@ -4,17 +4,20 @@ import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { v4 as createUuid } from 'uuid';
 import { createHttpApis } from './api/apis';
+import { nativeCamera } from './platform/camera/nativeCamera';
 import { systemClock } from './platform/clock';
 import { createNativeDevice } from './platform/device/nativeDevice';
 import { foregroundState } from './platform/foregroundState';
 import { createOnlineState } from './platform/onlineState';
 import { createNativePassStore } from './platform/passStore/nativePassStore';
+import { nativePhotoFiles } from './platform/photos/nativePhotoFiles';
 import { NativeWebPage } from './platform/webPage/nativeWebPage';
 import type { Services } from './services';
 
 /** Builds the services of a phone, for the server at `apiBaseUrl`. */
 export function createNativeServices(apiBaseUrl: string): Services {
   return {
+    camera: nativeCamera,
     clock: systemClock,
     createApis: session => createHttpApis(apiBaseUrl, session),
     createId: () => createUuid(),
@@ -22,6 +25,7 @@ export function createNativeServices(apiBaseUrl: string): Services {
     foregroundState,
     onlineState: createOnlineState(),
     passStore: createNativePassStore(systemClock),
+    photos: nativePhotoFiles,
     storage: createAsyncStorage('orlio'),
     WebPage: NativeWebPage,
   };

@@ -1,14 +1,17 @@
 import type { Apis } from './api/apis';
 import type { ApiSession } from './api/httpClient';
+import type { Camera } from './platform/camera/camera';
 import type { Clock } from './platform/clock';
 import type { Device } from './platform/device/device';
 import type { Observable } from './platform/observable';
 import type { PassStore } from './platform/passStore/PassStore';
+import type { PhotoFiles } from './platform/photos/photoFiles';
 import type { WebPageComponent } from './platform/webPage/webPage';
 import type { KeyValueStorage } from './storage/RecordStore';
 
 /** Everything that touches the device, the network or the clock. The entry point hands it in. */
 export interface Services {
+  camera: Camera;
   clock: Clock;
   createApis: (session: ApiSession) => Apis;
   /** Returns a new UUID. */
@@ -17,6 +20,7 @@ export interface Services {
   foregroundState: Observable<boolean>;
   onlineState: Observable<boolean>;
   passStore: PassStore;
+  photos: PhotoFiles;
   storage: KeyValueStorage;
   WebPage: WebPageComponent;
 }

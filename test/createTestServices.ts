@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { FakeCamera } from '../dev/fakes/FakeCamera';
 import { FakeClock } from '../dev/fakes/FakeClock';
 import { FakeDevice } from '../dev/fakes/FakeDevice';
+import { FakeFxApi } from '../dev/fakes/FakeFxApi';
 import { FakeGeoApi } from '../dev/fakes/FakeGeoApi';
+import { FakeOcrApi } from '../dev/fakes/FakeOcrApi';
+import { FakePhotoFiles } from '../dev/fakes/FakePhotoFiles';
 import { FakeStorage } from '../dev/fakes/FakeStorage';
 import { FakeWebPage } from '../dev/fakes/FakeWebPage';
 import { createObservable } from '../src/platform/observable';
@@ -13,11 +17,15 @@ export const TEST_NOW = new Date('2027-03-16T18:06:00Z');
 /** Builds services made of fakes. Replace any member, or one of `apis`, before rendering. */
 export function createTestServices() {
   const clock = new FakeClock(TEST_NOW);
+  const photos = new FakePhotoFiles();
   const apis = {
+    fx: new FakeFxApi(clock),
     geo: new FakeGeoApi(),
+    ocr: new FakeOcrApi(),
   };
   return {
     apis,
+    camera: new FakeCamera(photos),
     clock,
     createApis: () => apis,
     createId: () => randomUUID(),
@@ -25,6 +33,7 @@ export function createTestServices() {
     foregroundState: createObservable(true),
     onlineState: createObservable(true),
     passStore: new FakePassStore(clock),
+    photos,
     storage: new FakeStorage(),
     WebPage: FakeWebPage,
   };

@@ -8,6 +8,8 @@ import { createPersistentPassStore } from '../fakes/createPersistentPassStore';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeDevice } from '../fakes/FakeDevice';
 import { createStubForegroundState, createStubOnlineState } from './browserState';
+import { StubCameraView } from './camera/StubCameraView';
+import { stubPhotoFiles } from './camera/stubPhotoFiles';
 import { StubWebPage } from './webPage/StubWebPage';
 
 /** The services, typed as the stand-ins that the panel and the browser tests control. */
@@ -26,6 +28,7 @@ export function createPreviewServices(apiBaseUrl: string): PreviewServices {
     window.open(url, '_blank', 'noopener');
   };
   return {
+    camera: { View: StubCameraView },
     clock,
     createApis: session => createHttpApis(apiBaseUrl, session),
     createId: () => createUuid(),
@@ -33,6 +36,7 @@ export function createPreviewServices(apiBaseUrl: string): PreviewServices {
     foregroundState: createStubForegroundState(),
     onlineState: createStubOnlineState(),
     passStore: createPersistentPassStore(clock),
+    photos: stubPhotoFiles,
     storage: createAsyncStorage('orlio'),
     WebPage: StubWebPage,
   };

@@ -1,16 +1,24 @@
+import type { FxApi } from './fxApi';
+import { createHttpFxApi } from './fxApi';
 import type { GeoApi } from './geoApi';
 import { createHttpGeoApi } from './geoApi';
 import type { ApiSession } from './httpClient';
 import { createHttpClient } from './httpClient';
+import type { OcrApi } from './ocrApi';
+import { createHttpOcrApi } from './ocrApi';
 
 export interface Apis {
+  fx: FxApi;
   geo: GeoApi;
+  ocr: OcrApi;
 }
 
 /** Builds the clients of the server at `baseUrl`. */
 export function createHttpApis(baseUrl: string, session: ApiSession): Apis {
   const httpClient = createHttpClient(baseUrl, session);
   return {
+    fx: createHttpFxApi(httpClient),
     geo: createHttpGeoApi(httpClient),
+    ocr: createHttpOcrApi(httpClient),
   };
 }

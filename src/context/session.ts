@@ -61,6 +61,7 @@ export async function openSession(services: Services): Promise<Session> {
       return resources.get(createResource) as Resource;
     },
     clearAllData: async () => {
+      await services.photos.removeAll();
       await records.clearAndClose();
       abortController.abort();
       session.queryClient.clear();
