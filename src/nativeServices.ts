@@ -8,8 +8,11 @@ import { nativeCamera } from './platform/camera/nativeCamera';
 import { systemClock } from './platform/clock';
 import { createNativeDevice } from './platform/device/nativeDevice';
 import { foregroundState } from './platform/foregroundState';
+import { createNativeLocation } from './platform/location/nativeLocation';
+import { createNativeMap } from './platform/map/nativeMap';
 import { createOnlineState } from './platform/onlineState';
 import { createNativePassStore } from './platform/passStore/nativePassStore';
+import { createNativePermissions } from './platform/permissions/nativePermissions';
 import { nativePhotoFiles } from './platform/photos/nativePhotoFiles';
 import { NativeWebPage } from './platform/webPage/nativeWebPage';
 import type { Services } from './services';
@@ -23,8 +26,11 @@ export function createNativeServices(apiBaseUrl: string): Services {
     createId: () => createUuid(),
     device: createNativeDevice(),
     foregroundState,
+    location: createNativeLocation(),
+    map: createNativeMap(),
     onlineState: createOnlineState(),
     passStore: createNativePassStore(systemClock),
+    permissions: createNativePermissions(),
     photos: nativePhotoFiles,
     storage: createAsyncStorage('orlio'),
     WebPage: NativeWebPage,

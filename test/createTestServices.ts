@@ -4,10 +4,14 @@ import { FakeClock } from '../dev/fakes/FakeClock';
 import { FakeDevice } from '../dev/fakes/FakeDevice';
 import { FakeFxApi } from '../dev/fakes/FakeFxApi';
 import { FakeGeoApi } from '../dev/fakes/FakeGeoApi';
+import { FakeLocation } from '../dev/fakes/FakeLocation';
+import { FakeMap } from '../dev/fakes/FakeMap';
 import { FakeOcrApi } from '../dev/fakes/FakeOcrApi';
+import { FakePermissions } from '../dev/fakes/FakePermissions';
 import { FakePhotoFiles } from '../dev/fakes/FakePhotoFiles';
 import { FakeStorage } from '../dev/fakes/FakeStorage';
 import { FakeWebPage } from '../dev/fakes/FakeWebPage';
+import { FakeZonesApi } from '../dev/fakes/FakeZonesApi';
 import { createObservable } from '../src/platform/observable';
 import { FakePassStore } from './FakePassStore';
 
@@ -22,6 +26,7 @@ export function createTestServices() {
     fx: new FakeFxApi(clock),
     geo: new FakeGeoApi(),
     ocr: new FakeOcrApi(),
+    zones: new FakeZonesApi(),
   };
   return {
     apis,
@@ -31,8 +36,11 @@ export function createTestServices() {
     createId: () => randomUUID(),
     device: new FakeDevice(),
     foregroundState: createObservable(true),
+    location: new FakeLocation(clock),
+    map: new FakeMap(),
     onlineState: createObservable(true),
     passStore: new FakePassStore(clock),
+    permissions: new FakePermissions(),
     photos,
     storage: new FakeStorage(),
     WebPage: FakeWebPage,

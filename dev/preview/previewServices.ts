@@ -7,17 +7,24 @@ import type { FakePassStore } from '../../test/FakePassStore';
 import { createPersistentPassStore } from '../fakes/createPersistentPassStore';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeDevice } from '../fakes/FakeDevice';
+import { FakeLocation } from '../fakes/FakeLocation';
+import type { FakePermissions } from '../fakes/FakePermissions';
+import { SAMPLE_POSITIONS } from '../fakes/samplePositions';
 import { createStubForegroundState, createStubOnlineState } from './browserState';
 import { StubCameraView } from './camera/StubCameraView';
 import { stubPhotoFiles } from './camera/stubPhotoFiles';
+import { stubMap } from './map/stubMap';
+import { createStubPermissions } from './stubPermissions';
 import { StubWebPage } from './webPage/StubWebPage';
 
 /** The services, typed as the stand-ins that the panel and the browser tests control. */
 export interface PreviewServices extends Services {
   clock: FakeClock;
   foregroundState: MutableObservable<boolean>;
+  location: FakeLocation;
   onlineState: MutableObservable<boolean>;
   passStore: FakePassStore;
+  permissions: FakePermissions;
 }
 
 /** Builds services that use the real server at `apiBaseUrl`, with stand-ins for device parts. */
@@ -34,8 +41,11 @@ export function createPreviewServices(apiBaseUrl: string): PreviewServices {
     createId: () => createUuid(),
     device,
     foregroundState: createStubForegroundState(),
+    location: new FakeLocation(clock, SAMPLE_POSITIONS.highZone),
+    map: stubMap,
     onlineState: createStubOnlineState(),
     passStore: createPersistentPassStore(clock),
+    permissions: createStubPermissions(),
     photos: stubPhotoFiles,
     storage: createAsyncStorage('orlio'),
     WebPage: StubWebPage,

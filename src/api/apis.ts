@@ -6,11 +6,14 @@ import type { ApiSession } from './httpClient';
 import { createHttpClient } from './httpClient';
 import type { OcrApi } from './ocrApi';
 import { createHttpOcrApi } from './ocrApi';
+import type { ZonesApi } from './zonesApi';
+import { createHttpZonesApi } from './zonesApi';
 
 export interface Apis {
   fx: FxApi;
   geo: GeoApi;
   ocr: OcrApi;
+  zones: ZonesApi;
 }
 
 /** Builds the clients of the server at `baseUrl`. */
@@ -20,5 +23,6 @@ export function createHttpApis(baseUrl: string, session: ApiSession): Apis {
     fx: createHttpFxApi(httpClient),
     geo: createHttpGeoApi(httpClient),
     ocr: createHttpOcrApi(httpClient),
+    zones: createHttpZonesApi(httpClient),
   };
 }

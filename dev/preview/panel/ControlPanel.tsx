@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { PreviewServices } from '../previewServices';
+import { LocationControls } from './LocationControls';
 import { PanelSelect } from './PanelSelect';
 import { StoreControls } from './StoreControls';
 
@@ -23,6 +24,7 @@ export function ControlPanel({ services }: ControlPanelProps): ReactNode {
   return (
     <>
       <h1>Device controls</h1>
+      <LocationControls services={services} />
       <PanelSelect
         label="Network"
         options={{ Online: true, Offline: false }}

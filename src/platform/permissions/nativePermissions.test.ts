@@ -10,6 +10,11 @@ const FINE = 'android.permission.ACCESS_FINE_LOCATION';
 const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
 const WHEN_IN_USE = 'ios.permission.LOCATION_WHEN_IN_USE';
 
+beforeEach(() => {
+  jest.clearAllMocks();
+  checkMultiple.mockResolvedValue({});
+});
+
 afterEach(() => jest.restoreAllMocks());
 
 test.each([
@@ -41,6 +46,14 @@ test('approximate location alone counts as granted', async () => {
   requestMultiple.mockResolvedValue({ [FINE]: 'denied', [COARSE]: 'granted' });
 
   expect(await createNativePermissions().requestPermission('location')).toBe('granted');
+});
+
+test('approximate location is not asked to become precise', async () => {
+  checkMultiple.mockResolvedValue({ [FINE]: 'denied', [COARSE]: 'granted' });
+
+  await createNativePermissions().requestPermission('location');
+
+  expect(requestMultiple).not.toHaveBeenCalled();
 });
 
 test('a refusal on Android stays denied although the check reports it as requestable', async () => {

@@ -36,12 +36,18 @@ export function createNativePermissions(): Permissions {
     return isRequestable ? 'undetermined' : 'denied';
   }
 
+  async function getStatus(kind: PermissionKind): Promise<PermissionStatus> {
+    return toStatus(kind, Object.values(await checkMultiple(getSystemPermissions(kind))));
+  }
+
   return {
-    async getStatus(kind) {
-      return toStatus(kind, Object.values(await checkMultiple(getSystemPermissions(kind))));
-    },
+    getStatus,
 
     async requestPermission(kind) {
+      // With approximate location granted, Android would prompt for precise location each time.
+      if ((await getStatus(kind)) === 'granted') {
+        return 'granted';
+      }
       const results = Object.values(await requestMultiple(getSystemPermissions(kind)));
       if (!results.includes(RESULTS.GRANTED)) {
         refusedKinds.add(kind);
