@@ -8,7 +8,7 @@ from pathlib import Path
 from fastapi.encoders import jsonable_encoder
 
 from dev.database import DEFAULT_DATABASE_URL
-from dev.regions import LOCALES_BY_LANGUAGE, get_country_currencies, get_region_names
+from dev.regions import LOCALES_BY_LANGUAGE, get_countries, get_region_names
 from orlio.catalog.export import export_parks
 from orlio.fx.fees import get_fee_rules
 from orlio.main import create_app
@@ -23,7 +23,7 @@ BUNDLED_DATA: dict[str, Callable[[], object]] = {
     "parks.json": export_parks,
     "feeRules.json": get_fee_rules,
     "zones.json": load_bundled_zones,
-    "regions/countryCurrencies.json": get_country_currencies,
+    "regions/countries.json": get_countries,
     **{
         f"regions/{language}.json": partial(get_region_names, language)
         for language in LOCALES_BY_LANGUAGE
