@@ -9,11 +9,18 @@ const marksByRole = { checkbox: CheckboxMark, radio: RadioMark, switch: SwitchMa
 export interface SelectionRowProps extends Omit<ListItemProps, 'onPress' | 'trailing'> {
   role: keyof typeof marksByRole;
   isChecked: boolean;
+  /** Shown before the mark. */
+  accessory?: ReactNode;
   onChange: (isChecked: boolean) => void;
 }
 
 /** A list row that is a switch, a checkbox or a radio button. */
-export function SelectionRow({ isChecked, onChange, ...itemProps }: SelectionRowProps): ReactNode {
+export function SelectionRow({
+  isChecked,
+  accessory,
+  onChange,
+  ...itemProps
+}: SelectionRowProps): ReactNode {
   const { device } = useServices();
   const Mark = marksByRole[itemProps.role];
 
@@ -26,7 +33,12 @@ export function SelectionRow({ isChecked, onChange, ...itemProps }: SelectionRow
     <ListItem
       {...itemProps}
       aria-checked={isChecked}
-      trailing={<Mark isChecked={isChecked} />}
+      trailing={
+        <>
+          {accessory}
+          <Mark isChecked={isChecked} />
+        </>
+      }
       onPress={toggleValue}
     />
   );
