@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { spacing } from '../theme/tokens';
 import type { IllustrationName } from './artwork/Illustration';
 import { Illustration } from './artwork/Illustration';
 import { Card } from './Card';
 import { Text } from './Text';
 import { Title } from './Title';
-
-const SHORT_SCREEN_HEIGHT = 700;
 
 export interface EmptyStateProps {
   illustration: IllustrationName;
@@ -19,7 +18,7 @@ export interface EmptyStateProps {
 
 /** A card that fills its parent, for a screen with nothing to show. Scrolls when it must. */
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactNode {
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   return (
     <Card style={styles.card}>
       <ScrollView contentContainerStyle={styles.content}>

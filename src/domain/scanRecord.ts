@@ -27,6 +27,9 @@ export type ScanRecord = z.infer<typeof scanRecordSchema>;
 
 export type ScanRecordFields = Omit<ScanRecord, 'subtotalUsd' | 'finalHome'>;
 
+/** The records of one day. */
+export type DayRecords = [ScanRecord, ...ScanRecord[]];
+
 export interface CurrencyTotal {
   currency: string;
   amount: number;
@@ -58,13 +61,25 @@ export function sortNewestFirst(records: readonly ScanRecord[]): ScanRecord[] {
 }
 
 /** Splits sorted `records` into the days of the phone's time zone. */
-export function groupByDay(records: readonly ScanRecord[]): ScanRecord[][] {
-  const recordsByDay = new Map<number, ScanRecord[]>();
+export function groupByDay(records: readonly ScanRecord[]): DayRecords[] {
+  const recordsByDay = new Map<number, DayRecords>();
   for (const record of records) {
     const startOfDay = new Date(record.createdAt).setHours(0, 0, 0, 0);
-    const dayRecords = recordsByDay.get(startOfDay) ?? [];
-    dayRecords.push(record);
-    recordsByDay.set(startOfDay, dayRecords);
+    const dayRecords = recordsByDay.get(startOfDay);
+    if (dayRecords) {
+      dayRecords.push(record);
+    } else {
+      recordsByDay.set(startOfDay, [record]);
+    }
   }
   return [...recordsByDay.values()];
+}
+
+/** Counts code points, so that an emoji or a rare kanji is not counted twice. */
+export function countLabelCharacters(label: string): number {
+  return [...label.trim()].length;
+}
+
+export function isLabelValid(label: string): boolean {
+  return countLabelCharacters(label) <= MAX_LABEL_LENGTH;
 }

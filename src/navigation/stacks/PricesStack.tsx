@@ -1,25 +1,24 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { BreakdownScreen } from '../../screens/prices/breakdown/BreakdownScreen';
+import { EnterPriceScreen } from '../../screens/prices/entry/EnterPriceScreen';
+import { ManualRateScreen } from '../../screens/prices/entry/ManualRateScreen';
+import { HistoryScreen } from '../../screens/prices/history/HistoryScreen';
+import { ConfirmPriceScreen } from '../../screens/prices/scanner/ConfirmPriceScreen';
+import { ScannerScreen } from '../../screens/prices/scanner/ScannerScreen';
 import type { PricesStackParamList } from '../routes/pricesRoutes';
 
 const Stack = createNativeStackNavigator<PricesStackParamList>();
-
-function ScannerScreen(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Screen hasTabBar>
-      <ScreenHeader title={t('common.tabs.Prices')} />
-    </Screen>
-  );
-}
 
 export function PricesStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Scanner" component={ScannerScreen} />
+      <Stack.Screen name="ConfirmPrice" component={ConfirmPriceScreen} />
+      <Stack.Screen name="EnterPrice" component={EnterPriceScreen} />
+      <Stack.Screen name="Breakdown" component={BreakdownScreen} />
+      <Stack.Screen name="ManualRate" component={ManualRateScreen} />
+      <Stack.Screen name="History" component={HistoryScreen} />
     </Stack.Navigator>
   );
 }
