@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { useSetting } from '../hooks/useSettings';
+import { HomeCountryScreen } from '../screens/onboarding/HomeCountryScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { PassScreen } from '../screens/pass/PassScreen';
 import { useTheme } from '../theme/useTheme';
@@ -37,6 +38,7 @@ export function RootNavigator(): ReactNode {
         ) : (
           <Stack.Group>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="HomeCountry" component={HomeCountryScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>
