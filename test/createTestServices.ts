@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { FakeAssistantApi } from '../dev/fakes/FakeAssistantApi';
 import { FakeCamera } from '../dev/fakes/FakeCamera';
+import { FakeCatalogApi } from '../dev/fakes/FakeCatalogApi';
 import { FakeClock } from '../dev/fakes/FakeClock';
 import { FakeDevice } from '../dev/fakes/FakeDevice';
 import { FakeFxApi } from '../dev/fakes/FakeFxApi';
@@ -10,6 +12,7 @@ import { FakeOcrApi } from '../dev/fakes/FakeOcrApi';
 import { FakePermissions } from '../dev/fakes/FakePermissions';
 import { FakePhotoFiles } from '../dev/fakes/FakePhotoFiles';
 import { FakeStorage } from '../dev/fakes/FakeStorage';
+import { FakeWaitsApi } from '../dev/fakes/FakeWaitsApi';
 import { FakeWebPage } from '../dev/fakes/FakeWebPage';
 import { FakeZonesApi } from '../dev/fakes/FakeZonesApi';
 import { createObservable } from '../src/platform/observable';
@@ -23,9 +26,12 @@ export function createTestServices() {
   const clock = new FakeClock(TEST_NOW);
   const photos = new FakePhotoFiles();
   const apis = {
+    assistant: new FakeAssistantApi(clock),
+    catalog: new FakeCatalogApi(),
     fx: new FakeFxApi(clock),
     geo: new FakeGeoApi(),
     ocr: new FakeOcrApi(),
+    waits: new FakeWaitsApi(clock),
     zones: new FakeZonesApi(),
   };
   return {

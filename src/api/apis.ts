@@ -1,3 +1,7 @@
+import type { AssistantApi } from './assistantApi';
+import { createHttpAssistantApi } from './assistantApi';
+import type { CatalogApi } from './catalogApi';
+import { createHttpCatalogApi } from './catalogApi';
 import type { FxApi } from './fxApi';
 import { createHttpFxApi } from './fxApi';
 import type { GeoApi } from './geoApi';
@@ -6,13 +10,18 @@ import type { ApiSession } from './httpClient';
 import { createHttpClient } from './httpClient';
 import type { OcrApi } from './ocrApi';
 import { createHttpOcrApi } from './ocrApi';
+import type { WaitsApi } from './waitsApi';
+import { createHttpWaitsApi } from './waitsApi';
 import type { ZonesApi } from './zonesApi';
 import { createHttpZonesApi } from './zonesApi';
 
 export interface Apis {
+  assistant: AssistantApi;
+  catalog: CatalogApi;
   fx: FxApi;
   geo: GeoApi;
   ocr: OcrApi;
+  waits: WaitsApi;
   zones: ZonesApi;
 }
 
@@ -20,9 +29,12 @@ export interface Apis {
 export function createHttpApis(baseUrl: string, session: ApiSession): Apis {
   const httpClient = createHttpClient(baseUrl, session);
   return {
+    assistant: createHttpAssistantApi(httpClient),
+    catalog: createHttpCatalogApi(httpClient),
     fx: createHttpFxApi(httpClient),
     geo: createHttpGeoApi(httpClient),
     ocr: createHttpOcrApi(httpClient),
+    waits: createHttpWaitsApi(httpClient),
     zones: createHttpZonesApi(httpClient),
   };
 }

@@ -46,6 +46,12 @@ export class RecordStore {
     return value ?? null;
   }
 
+  /** Reads the records with the given `ids`, in no particular order, and skips absent ones. */
+  readRecords<Value>(type: RecordType<Value>, ids: readonly string[]): Promise<Value[]> {
+    const keys = ids.map(id => getKey(type, id));
+    return this.enqueueTask(() => this.readKeys(type, keys));
+  }
+
   /** Reads every record of `type` that has an id, in no particular order. */
   readAllRecords<Value>(type: RecordType<Value>): Promise<Value[]> {
     return this.enqueueTask(async () => this.readKeys(type, await this.listKeys(type)));

@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import type { AnswerSource, AttractionCard, Turn } from '../domain/conversation';
+import { answerSourceSchema, attractionCardSchema } from '../domain/conversation';
+import { ApiError } from './ApiError';
+import { postEventStream } from './eventStream';
+import type { HttpClient } from './httpClient';
+
+export interface AssistantRequest {
+  parkId: string | null;
+  language: string;
+  partyAges: number[];
+  partyHeightsCm: (number | null)[];
+  question: string;
+  history: Turn[];
+  remainingStops: { title: string; attractionId: string | null; time: string | null }[];
+  isModelAllowed: boolean;
+}
+export interface AnswerReport {
+  answer: string;
+  reason: 'incorrect' | 'unsafe' | 'offensive' | 'other';
+  comment: string | null;
+  responder: 'model' | 'builtin';
+  language: string;
+  parkId: string | null;
+}
+
+export type AnswerEvent =
+  | { type: 'start'; source: AnswerSource; remainingMessageCount: number }
+  | { type: 'delta'; text: string }
+  | { type: 'attractions'; cards: AttractionCard[] };
+
+export interface AssistantApi {
+  /** Resolves when the answer is complete. Rejects with an `ApiError` if it fails or is cut off. */
+  streamAnswer: (
+    request: AssistantRequest,
+    onEvent: (event: AnswerEvent) => void,
+    signal: AbortSignal,
+  ) => Promise<void>;
+  reportAnswer: (report: AnswerReport, signal?: AbortSignal) => Promise<void>;
+}
+
+const startSchema = answerSourceSchema.extend({ remainingMessageCount: z.int() });
+const deltaSchema = z.object({ text: z.string() });
+const attractionsSchema = z.object({ items: z.array(attractionCardSchema) });
+const errorSchema = z.object({ code: z.string() });
+
+function parseData<Data>(schema: z.ZodType<Data>, data: unknown): Data {
+  const result = schema.safeParse(data);
+  if (!result.success) {
+    throw new ApiError('invalid_response');
+  }
+  return result.data;
+}
+
+/** Returns null for an event that carries no content, or that a later server added. */
+function parseEvent(name: string | undefined, data: unknown): AnswerEvent | null {
+  switch (name) {
+    case 'start': {
+      const { remainingMessageCount, ...source } = parseData(startSchema, data);
+      return { type: 'start', source, remainingMessageCount };
+    }
+    case 'delta':
+      return { type: 'delta', text: parseData(deltaSchema, data).text };
+    case 'attractions':
+      return { type: 'attractions', cards: parseData(attractionsSchema, data).items };
+    case 'error':
+      throw new ApiError(parseData(errorSchema, data).code);
+    default:
+      return null;
+  }
+}
+
+export function createHttpAssistantApi(httpClient: HttpClient): AssistantApi {
+  return {
+    streamAnswer: async (request, onEvent, signal) => {
+      const eventNames = new Set<string | undefined>();
+      await postEventStream(httpClient, {
+        url: '/assistant',
+        data: request,
+        signal,
+        onEvent: (name, data) => {
+          eventNames.add(name);
+          const event = parseEvent(name, data);
+          if (event) {
+            onEvent(event);
+          }
+        },
+      });
+      if (!eventNames.has('done')) {
+        // A body without any event is not the server's, as on a Wi-Fi sign-in page.
+        throw new ApiError(eventNames.size === 0 ? 'invalid_response' : 'network');
+      }
+    },
+    reportAnswer: async (report, signal) => {
+      await httpClient.sendRequest({
+        url: '/assistant/reports',
+        method: 'POST',
+        data: report,
+        schema: z.unknown(),
+        signal,
+      });
+    },
+  };
+}
