@@ -4,7 +4,7 @@ import type { Settings } from './settings';
 
 export type HeightUnit = Settings['heightUnit'];
 
-export const MAX_PARTY_SIZE = 12;
+export const MAX_PARTY_SIZE = 20;
 export const ADULT_AGE = 18;
 export const AGE_RULE: NumberRule = { min: 0, max: 120, maxFractionDigits: 0 };
 /** Each range lies within the limits of `POST /assistant`. */
@@ -17,12 +17,12 @@ const FEET_AND_INCHES = /^(\d)\s*(?:ft|feet|['’′])\s*(?:(\d{1,2}(?:\.\d)?)\s
 const METERS_AND_CENTIMETERS = /^([0-2])\s*m\s*(\d{2})\s*(?:cm)?$/;
 const NUMBER_AND_UNIT = /^([\d.,]+)\s*(cm|m|in|["”]|′′)?$/;
 
-function convertNumber(value: number, unit: string): number {
-  if (unit === 'cm' || unit === 'm') {
-    // No person is under 3 cm tall, so such a value is in metres.
-    return value < 3 ? value * 100 : value;
+function getCentimetersPerUnit(unit: string, numberText: string): number {
+  // In a field for centimetres, `1,32` can only mean metres.
+  if (unit === 'm' || (unit === 'cm' && /^\d[.,]/.test(numberText))) {
+    return 100;
   }
-  return value * CENTIMETERS_PER_INCH;
+  return unit === 'cm' ? 1 : CENTIMETERS_PER_INCH;
 }
 
 function readCentimeters(text: string, defaultUnit: HeightUnit): number | null {
@@ -36,7 +36,7 @@ function readCentimeters(text: string, defaultUnit: HeightUnit): number | null {
   }
   const [, numberText = '', unit = defaultUnit] = NUMBER_AND_UNIT.exec(text) ?? [];
   const number = parseNumberInput(numberText, ANY_NUMBER_RULE);
-  return number.isValid ? convertNumber(number.value, unit) : null;
+  return number.isValid ? number.value * getCentimetersPerUnit(unit, numberText) : null;
 }
 
 /**

@@ -7,6 +7,7 @@ import { useSetting } from '../hooks/useSettings';
 import { HomeCountryScreen } from '../screens/onboarding/HomeCountryScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { PassScreen } from '../screens/pass/PassScreen';
+import { PartyScreen } from '../screens/settings/party/PartyScreen';
 import { useTheme } from '../theme/useTheme';
 import type { RootStackParamList } from './routes/rootRoutes';
 import { TabNavigator } from './TabNavigator';
@@ -28,6 +29,7 @@ export function RootNavigator(): ReactNode {
         {isOnboarded ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Party" component={PartyScreen} />
             {/* Not a native modal, which iOS would present above the toasts. */}
             <Stack.Screen
               name="Pass"

@@ -15,6 +15,7 @@ export type RootStackParamList = {
   Welcome: undefined;
   HomeCountry: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Party: undefined;
   Pass: undefined;
 };
 

@@ -1,5 +1,7 @@
 export type SettingsStackParamList = {
   SettingsHome: undefined;
+  PrivacyPolicy: undefined;
+  Credits: undefined;
 };
 
 /** The routes of this stack that show the tab bar. */

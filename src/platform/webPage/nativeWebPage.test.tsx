@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Suspense } from 'react';
 import { View } from 'react-native';
 import { NativeWebPage } from './nativeWebPage';
@@ -11,7 +11,8 @@ async function renderWebView() {
       <NativeWebPage html="<p>Policy</p>" title="Privacy policy" />
     </Suspense>,
   );
-  return (await screen.findByLabelText('Privacy policy')).props;
+  await act(() => import('./WebViewPage'));
+  return screen.getByLabelText('Privacy policy').props;
 }
 
 test('shows the given document without a network address', async () => {

@@ -9,5 +9,6 @@ export { default as parks } from './parks.json';
 export { default as pass } from './pass.json';
 export { default as planner } from './planner.json';
 export { default as prices } from './prices.json';
+export { default as privacy } from './privacy.json';
 export { default as settings } from './settings.json';
 export { default as waits } from './waits.json';
