@@ -110,7 +110,7 @@ const buttonStyle: CSSProperties = {
   borderRadius: 22,
   background: '#0B120F99',
   color: '#FFFFFF',
-  font: '24px/42px BricolageGrotesque-Regular, sans-serif',
+  font: '26px/40px sans-serif',
   textAlign: 'center',
   cursor: 'pointer',
 };

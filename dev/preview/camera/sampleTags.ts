@@ -47,8 +47,8 @@ export const SAMPLE_TAGS: SampleTag[] = [
   },
 ];
 
-// Tags are drawn in a space 390 units wide, whose origin is the centre of the canvas.
-const DRAWING_WIDTH = 390;
+// Tags are drawn in a space 630 units high, whose origin is the centre of the canvas.
+const DRAWING_HEIGHT = 630;
 const TAG_OUTLINE =
   'M-58-136H58L94-100V128Q94 138 84 138H-84Q-94 138-94 128V-100Z M7-112a7 7 0 1 0 0 .1Z';
 const LINE_BASELINES = [-70, -42, 16];
@@ -86,7 +86,7 @@ export function drawSampleTag(context: CanvasRenderingContext2D, tag: SampleTag)
   const { width, height } = context.canvas;
   context.reset();
   context.translate(width / 2, height / 2);
-  context.scale(width / DRAWING_WIDTH, width / DRAWING_WIDTH);
+  context.scale(height / DRAWING_HEIGHT, height / DRAWING_HEIGHT);
   drawFabric(context, tag.fabricColor);
 
   context.rotate(-0.06);

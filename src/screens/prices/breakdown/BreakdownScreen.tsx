@@ -74,7 +74,7 @@ export function BreakdownScreen({ navigation, route }: PricesScreenProps<'Breakd
             <IconButton
               icon={Pencil}
               label={t('prices.breakdown.editPrice')}
-              onPress={() => navigation.push('EnterPrice', { photoUri, initialPrice: tagPriceUsd })}
+              onPress={() => navigation.navigate('EnterPrice', { photoUri, initialPrice: tagPriceUsd })}
             />
           }
           onBack={navigation.goBack}

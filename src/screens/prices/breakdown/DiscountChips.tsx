@@ -36,7 +36,7 @@ export function DiscountChips({
       <Text variant="label">{t('prices.discount.title')}</Text>
       {discountPcts.length === 0 ? (
         <ChipRow>
-          <Chip isSelected label={t('prices.discount.none')} />
+          <Chip isSelected label={t('prices.discount.none')} style={styles.quickChip} />
           {QUICK_PCTS.map(pct => (
             <Chip
               key={pct}
@@ -86,5 +86,5 @@ export function DiscountChips({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  quickChip: { paddingHorizontal: 9 },
+  quickChip: { paddingHorizontal: spacing.sm },
 });

@@ -29,19 +29,18 @@ import { Keypad } from './Keypad';
 import { KeypadField } from './KeypadField';
 
 export interface ManualRateFormProps {
-  initialRate?: number;
   onBack: () => void;
   onDone?: () => void;
 }
 
 /** Asks for the rate of the home currency. A screen that has no rate renders it in its place. */
-export function ManualRateForm({ initialRate, onBack, onDone }: ManualRateFormProps): ReactNode {
+export function ManualRateForm({ onBack, onDone }: ManualRateFormProps): ReactNode {
   const { t } = useTranslation();
   const { formatTagPrice } = usePriceTexts();
   const currency = useSetting('currency');
   const setManualRate = useSetManualRate();
   const isOnline = useIsOnline();
-  const [text, setText] = useState(initialRate?.toString() ?? '');
+  const [text, setText] = useState('');
   const { value: rate, errorMessage } = useParsedNumber(text, RATE_RULE);
   const isShortScreen = useIsShortScreen();
 
