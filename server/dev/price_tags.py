@@ -10,8 +10,10 @@ from pathlib import Path
 import numpy as np
 from PIL import Image, ImageDraw, ImageFilter, ImageFont
 
+FONT_DIRECTORY = Path(__file__).parents[2] / "assets" / "fonts"
+BUNDLED_FONT_PATHS = sorted(FONT_DIRECTORY.glob("*.ttf"))
 HANG_TAG_SIZE = (420, 720)
-STICKER_SIZE = (600, 360)
+STICKER_SIZE = (600, 400)
 PHOTO_SIZE = (960, 1280)
 BRANDS = ("HARBOR & PINE", "NORTH LOOP 1973", "Studio 54", "COASTLINE", "ATLAS DENIM")
 GARMENTS = ("SLIM FIT JEAN", "CREW TEE", "Fleece Hoodie", "POLO S/S", "RUNNING SHOE")
@@ -72,7 +74,8 @@ class TagCanvas:
         self.draw_row(f"{digits[0]} {digits[1:6]} {digits[6:11]} {digits[11]}", 26)
 
     def _fit_font(self, text: str, font_size: int) -> ImageFont.FreeTypeFont:
-        font = ImageFont.truetype(self._font_path, font_size)
+        # The basic layout engine is in every Pillow build, so every machine draws the same tag.
+        font = ImageFont.truetype(self._font_path, font_size, layout_engine=ImageFont.Layout.BASIC)
         scale = min(1, 0.88 * self.image.width / font.getlength(text))
         return font.font_variant(size=font_size * scale)
 
@@ -148,6 +151,24 @@ def _draw_savings(
     return price
 
 
+def _draw_unit_price(
+    canvas: TagCanvas, price: Decimal, size: int, generator: random.Random
+) -> Decimal:
+    canvas.draw_row(f"UNIT PRICE {price / 3:.2f} PER LB", size // 2)
+    canvas.draw_row(generator.choice([f"{price}", f"$ {price}", f"{price} ea"]), size)
+    return price
+
+
+def _draw_stacked_labels(
+    canvas: TagCanvas, price: Decimal, size: int, generator: random.Random
+) -> Decimal:
+    canvas.draw_row(generator.choice(["WAS", "COMPARE AT", "Original price"]), 22)
+    canvas.draw_row(f"${int(price * 2)}.00", int(size * generator.uniform(0.6, 0.9)))
+    canvas.draw_row(generator.choice(["NOW", "OUR PRICE", "Clearance"]), 22)
+    canvas.draw_row(f"${price}", int(size * 0.7))
+    return price
+
+
 def _draw_no_price(canvas: TagCanvas, _: Decimal, size: int, generator: random.Random) -> None:
     canvas.draw_row(generator.choice(["100% COTTON", "EST. 1969", "501", "3.38 FL OZ"]), size)
 
@@ -160,6 +181,8 @@ LAYOUTS: dict[str, Callable[[TagCanvas, Decimal, int, random.Random], Decimal | 
     "two currencies": _draw_two_currencies,
     "multiple": _draw_multiple,
     "savings": _draw_savings,
+    "unit price": _draw_unit_price,
+    "stacked labels": _draw_stacked_labels,
     "no price": _draw_no_price,
 }
 

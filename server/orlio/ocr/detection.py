@@ -18,6 +18,7 @@ MIN_REGION_PIXEL_COUNT = 12
 UNCLIP_RATIO = 1.6
 # The principal axis of a shorter region does not reliably follow its baseline.
 MIN_ELONGATION = 4.0
+# The margin around the detected text, as a fraction of the longer side of the image.
 ZOOM_MARGIN_SHARE = 0.15
 
 Points = NDArray[np.float64]
@@ -53,7 +54,7 @@ def _estimate_text_angle(boxes: list[Box]) -> float:
         return 0.0
     angles = np.array([box.angle for box in boxes])
     weights = np.array([max(box.width - box.height, 0) * box.height**0.5 for box in boxes])
-    # A direction repeats every pi radians, so doubled angles are compared.
+    # An even power treats opposite directions alike, and ignores boxes over 30 degrees apart.
     agreement = np.cos(angles[:, np.newaxis] - angles) ** 16
     return float(angles[np.argmax(agreement @ weights)])
 

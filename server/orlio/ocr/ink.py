@@ -13,7 +13,7 @@ Mask = NDArray[np.bool_]
 
 
 def find_ink(crop: Image.Image, core: tuple[slice, slice] = np.s_[:, :]) -> Mask:
-    """Return which pixels of `crop` are ink. The border of `core`, a text box, is mostly paper."""
+    """Return which pixels of `crop` are ink. `core` is a text box, which is mostly paper."""
     pixels = np.asarray(crop.convert("L"))
     core_pixels = pixels[core]
     border = np.concatenate(
@@ -21,7 +21,9 @@ def find_ink(crop: Image.Image, core: tuple[slice, slice] = np.s_[:, :]) -> Mask
     )
     threshold = np.percentile(core_pixels, [4, 96]).mean()
     is_dark: Mask = pixels < threshold
-    return is_dark if np.median(border) >= threshold else ~is_dark
+    # Bold digits can cover half of their box, so light ink needs clear evidence.
+    is_paper_dark = (border < threshold).mean() > 0.6 and is_dark[core].mean() > 0.55
+    return ~is_dark if is_paper_dark else is_dark
 
 
 def measure_glyph_boxes(line_image: Image.Image, box: Box, centers: list[float]) -> list[Box]:

@@ -9,7 +9,8 @@ from PIL import Image, ImageOps
 
 from orlio.ocr.amounts import Amount, parse_amounts
 from orlio.ocr.detection import detect_boxes, find_text_bounds
-from orlio.ocr.extractor import extract_prices
+from orlio.ocr.extractor import PrintedPrice, extract_prices, list_candidates
+from orlio.ocr.labels import UNLABELED_WEIGHT
 from orlio.ocr.networks import LINE_HEIGHT_PIXELS, TextNetworks
 from orlio.ocr.reading import LineReader, crop_box, crop_line, measure_line_width
 from orlio.ocr.text import Box, TextLine
@@ -17,32 +18,60 @@ from orlio.ocr.typesetting import typeset_superscript_price
 
 # The detector finds large digits whole at a coarse scale, and small print at a fine one.
 COARSE_SIDE_PIXELS = 288
+CLOSE_UP_SIDE_PIXELS = 128
 FINE_SIDE_PIXELS = 512
 MAX_UPSCALE = 3
 # Recognition time is proportional to the total width of the line images, so each pass has a limit.
-COARSE_BUDGET_PIXELS = 700
+COARSE_BUDGET_PIXELS = 600
 FINE_BUDGET_PIXELS = 1000
+CLOSE_UP_BUDGET_PIXELS = 150
+CONTEXT_BUDGET_PIXELS = 400
+
 ROTATIONS_DEGREES = (0, 90, 270, 180)
 MAX_TILT_RADIANS = math.radians(50)
 # Rotated text yields few legible glyphs, so this many prove that the photo is upright.
 UPRIGHT_LEGIBLE_COUNT = 10
+# Otherwise the most legible rotation wins. These bonuses are in legible glyphs.
+PRICE_BONUS = 5
+UNROTATED_BONUS = 2
+
+CLEAR_PRICE_CONFIDENCE = 0.9
 MAX_REREAD_COUNT = 3
+MIN_REREAD_HEIGHT_SHARE = 0.5
 REREAD_STRETCH = 1.4
-SHORT_NUMBER_PATTERN = re.compile(r"(?=.*[\d$])(?!.*\d{7}).{1,9}")
+
+# Up to nine characters with a digit, but no product code, range or word.
+SHORT_NUMBER_PATTERN = re.compile(r"(?=.*[\d$])(?!\d{6})(?!.*\d-\d)(?!.*[A-Za-z]{3}).{1,9}")
 WORDS_OR_CODE_PATTERN = re.compile(r"[A-Za-z]{4}|\d{7}")
+TYPESET_PRICE_PATTERN = re.compile(r".*\w\.\w\w")
 
 
 @dataclass(frozen=True)
 class _View:
-    """One rotation of the photo, after the coarse pass."""
+    """One rotation of the photo after the coarse pass. `lines` reads the first of `boxes`."""
 
     image: Image.Image
     boxes: list[Box]
     lines: list[TextLine]
+    prices: list[PrintedPrice]
 
     @property
     def legible_count(self) -> int:
         return sum(line.legible_count for line in self.lines)
+
+    @property
+    def is_upright(self) -> bool:
+        glyph_count = sum(len(line.glyphs) for line in self.lines)
+        return self.legible_count >= max(UPRIGHT_LEGIBLE_COUNT, glyph_count / 2)
+
+    @property
+    def has_clear_price(self) -> bool:
+        return any(
+            price.is_headline
+            and price.confidence >= CLEAR_PRICE_CONFIDENCE
+            and price.label_weight >= UNLABELED_WEIGHT
+            for price in self.prices[:1]
+        )
 
 
 class PriceRecognizer:
@@ -55,36 +84,42 @@ class PriceRecognizer:
     def recognize_prices(self, image: Image.Image) -> list[Decimal]:
         """Return the prices that the RGB `image` may show, most likely first."""
         view = self._find_upright_view(image)
-        lines = view.lines + self._read_fine_lines(view)
-        numbers = [line for line in lines if SHORT_NUMBER_PATTERN.fullmatch(line.text)]
-        numbers.sort(key=lambda line: -line.box.height)
-        superscript_amounts: list[Amount] = []
-        for line in numbers[:MAX_REREAD_COUNT]:
-            lines.append(self._read_stretched_line(view.image, line.box))
-            superscript_amounts += self._read_superscript_price(view.image, line.box)
-        return [candidate.value for candidate in extract_prices(lines, superscript_amounts)]
+        if view.has_clear_price:
+            lines = view.lines + self._read_context(view)
+        else:
+            lines = view.lines + self._read_fine_lines(view) + self._read_close_up_lines(view)
+        typeset_amounts: list[Amount] = []
+        for box in _select_number_boxes(lines):
+            lines.append(self._read_stretched_line(view.image, box))
+            typeset_amounts += self._read_superscript_price(view.image, box)
+        return list_candidates(extract_prices(lines, view.image.size, typeset_amounts))
 
     def _find_upright_view(self, image: Image.Image) -> _View:
+        """Return the first rotation that is clearly upright, or else the most legible one."""
         views = []
         for degrees in ROTATIONS_DEGREES:
-            rotated_image = image.rotate(degrees, expand=True)
-            boxes = detect_boxes(self._networks, rotated_image, COARSE_SIDE_PIXELS)
-            view = _View(
-                rotated_image, boxes, self._read_lines(rotated_image, boxes, COARSE_BUDGET_PIXELS)
-            )
-            glyph_count = sum(len(line.glyphs) for line in view.lines)
-            if view.legible_count >= max(UPRIGHT_LEGIBLE_COUNT, glyph_count / 2):
+            view = self._read_coarse_view(image.rotate(degrees, expand=True))
+            if view.is_upright:
                 return view
             views.append(view)
-        return max(
-            views,
-            key=lambda view: (
-                view.legible_count + 2 * (view is views[0]) + 2 * bool(extract_prices(view.lines))
-            ),
-        )
+        scores = [view.legible_count + PRICE_BONUS * bool(view.prices) for view in views]
+        scores[0] += UNROTATED_BONUS
+        return views[scores.index(max(scores))]
+
+    def _read_coarse_view(self, image: Image.Image) -> _View:
+        boxes = _order_boxes(detect_boxes(self._networks, image, COARSE_SIDE_PIXELS))
+        lines = self._read_lines(image, boxes, COARSE_BUDGET_PIXELS)
+        return _View(image, boxes, lines, extract_prices(lines, image.size))
+
+    def _read_context(self, view: _View) -> list[TextLine]:
+        """Read the boxes nearest to the price, which hold its label and any second price."""
+        price_box = view.prices[0].box
+        unread_boxes = view.boxes[len(view.lines) :]
+        unread_boxes.sort(key=lambda box: max(price_box.measure_gaps(box)) + box.width / 2)
+        return self._read_lines(view.image, unread_boxes, CONTEXT_BUDGET_PIXELS)
 
     def _read_fine_lines(self, view: _View) -> list[TextLine]:
-        """Detect again, zoomed in on the text, and read what the coarse pass left open."""
+        """Detect again, zoomed in on the text, and read all but the known words and codes."""
         left, top, right, bottom = find_text_bounds(view.boxes, view.image.size)
         crop = view.image.crop((left, top, right, bottom))
         side_pixels = min(FINE_SIDE_PIXELS, MAX_UPSCALE * math.sqrt(crop.width * crop.height))
@@ -92,29 +127,32 @@ class PriceRecognizer:
             replace(box, center_x=box.center_x + left, center_y=box.center_y + top)
             for box in detect_boxes(self._networks, crop, side_pixels)
         ]
-        settled_boxes = [
+        known_boxes = [
             line.box
             for line in view.lines
             if WORDS_OR_CODE_PATTERN.search(line.text) and not parse_amounts(line)
         ]
-        open_boxes = [
+        new_boxes = [
             box
             for box in boxes
             if not any(
-                settled.overlaps(box) and box.width < 1.2 * settled.width
-                for settled in settled_boxes
+                known.overlaps(box) and box.width < 1.2 * known.width for known in known_boxes
             )
         ]
-        return self._read_lines(view.image, open_boxes, FINE_BUDGET_PIXELS)
+        return self._read_lines(view.image, _order_boxes(new_boxes), FINE_BUDGET_PIXELS)
+
+    def _read_close_up_lines(self, view: _View) -> list[TextLine]:
+        """Detect again at a small scale, which finds digits that fill the photo."""
+        boxes = _order_boxes(detect_boxes(self._networks, view.image, CLOSE_UP_SIDE_PIXELS))
+        return self._read_lines(view.image, boxes, CLOSE_UP_BUDGET_PIXELS)
 
     def _read_lines(
         self, image: Image.Image, boxes: list[Box], budget_pixels: int
     ) -> list[TextLine]:
-        """Read the tall, short boxes first, as prices are, until `budget_pixels` is spent."""
+        """Read `boxes` in order until `budget_pixels` is spent."""
         lines = []
-        for box in sorted(boxes, key=lambda box: -box.height * (box.height / box.width) ** 0.3):
-            if abs(box.angle) > MAX_TILT_RADIANS:
-                continue
+        for box in boxes:
+            # The detector tends to cut off a leading "$".
             padded_box = replace(box, width=box.width + 0.3 * box.height)
             lines.append(self._reader.read_line(crop_line(image, padded_box), padded_box))
             budget_pixels -= measure_line_width(box)
@@ -134,6 +172,23 @@ class PriceRecognizer:
         if price is None:
             return []
         line = self._reader.read_line(price.image, price.box)
-        if not re.fullmatch(r"\$?\w+\.\w\w", line.text):
+        if not TYPESET_PRICE_PATTERN.fullmatch(line.text):
             return []
         return [replace(amount, box=price.box) for amount in parse_amounts(line)]
+
+
+def _order_boxes(boxes: list[Box]) -> list[Box]:
+    """Return the roughly horizontal `boxes`, with the tall, short ones first, as prices are."""
+    horizontal_boxes = [box for box in boxes if abs(box.angle) <= MAX_TILT_RADIANS]
+    return sorted(horizontal_boxes, key=lambda box: -box.height * (box.height / box.width) ** 0.3)
+
+
+def _select_number_boxes(lines: list[TextLine]) -> list[Box]:
+    """Return the boxes of the tallest short numbers, which are worth reading again."""
+    boxes = [line.box for line in lines if SHORT_NUMBER_PATTERN.fullmatch(line.text)]
+    boxes.sort(key=lambda box: -box.height)
+    return [
+        box
+        for box in boxes[:MAX_REREAD_COUNT]
+        if box.height >= MIN_REREAD_HEIGHT_SHARE * boxes[0].height
+    ]

@@ -12,16 +12,25 @@ from PIL import Image, ImageDraw
 from scipy import ndimage
 
 from orlio.ocr.ink import find_ink
+from orlio.ocr.networks import LINE_HEIGHT_PIXELS
 from orlio.ocr.reading import crop_box
 from orlio.ocr.text import Box
 
 # The detected box is scaled to this height, inside margins that recover what the detector cut.
 BOX_HEIGHT_PIXELS = 80
-SIDE_MARGIN_PIXELS = 96
-TOP_MARGIN_PIXELS = 24
+SIDE_MARGIN_PIXELS = 160
+VERTICAL_MARGIN_PIXELS = 40
 DIGIT_HEIGHT_PIXELS = 36
-OUTPUT_HEIGHT_PIXELS = 48
 POINT_WIDTH_PIXELS = 18
+
+MIN_DOLLAR_HEIGHT_PIXELS = 32
+# The remaining limits are fractions of the height of the dollar digits.
+DOLLAR_HEIGHT_TOLERANCE = 0.2
+MAX_GLYPH_GAP = 0.45
+MIN_CENT_HEIGHT = 0.28
+MAX_CENT_HEIGHT = 0.78
+MIN_CENT_RAISE = 0.2
+CENT_TOP_TOLERANCE = 0.22
 
 
 @dataclass(frozen=True)
@@ -51,14 +60,17 @@ def typeset_superscript_price(image: Image.Image, box: Box) -> TypesetPrice | No
     """Return the price at `box` redrawn, or None if no small raised glyphs follow large ones."""
     scale = box.height / BOX_HEIGHT_PIXELS
     half_width = box.width / 2 + SIDE_MARGIN_PIXELS * scale
-    half_height = box.height / 2 + TOP_MARGIN_PIXELS * scale
+    half_height = box.height / 2 + VERTICAL_MARGIN_PIXELS * scale
     region = box.select_region(-half_width, -half_height, half_width, half_height)
     crop = crop_box(image, region, (round(region.width / scale), round(region.height / scale)))
-    core = np.s_[TOP_MARGIN_PIXELS:-TOP_MARGIN_PIXELS, SIDE_MARGIN_PIXELS:-SIDE_MARGIN_PIXELS]
+    core = np.s_[
+        VERTICAL_MARGIN_PIXELS:-VERTICAL_MARGIN_PIXELS, SIDE_MARGIN_PIXELS:-SIDE_MARGIN_PIXELS
+    ]
     labels, _ = ndimage.label(find_ink(crop, core))
     components = _list_components(labels)
     dollars = _select_dollars(components, crop.width)
     cents = _select_cents(components, dollars) if dollars else []
+    # Two digits that touch form one component.
     if not 1 <= len(cents) <= 2:
         return None
     digits = dollars + cents
@@ -87,7 +99,7 @@ def _list_components(labels: NDArray[np.int32]) -> list[_Component]:
 
 def _select_dollars(components: list[_Component], crop_width: int) -> list[_Component]:
     """Return the tallest component in the detected box, and its neighbors of the same height."""
-    middle_row = TOP_MARGIN_PIXELS + BOX_HEIGHT_PIXELS / 2
+    middle_row = VERTICAL_MARGIN_PIXELS + BOX_HEIGHT_PIXELS / 2
     on_line = [
         component for component in components if component.top < middle_row < component.bottom
     ]
@@ -99,13 +111,13 @@ def _select_dollars(components: list[_Component], crop_width: int) -> list[_Comp
         < crop_width - SIDE_MARGIN_PIXELS
     ]
     tallest = max(in_box, key=lambda component: component.height, default=None)
-    if tallest is None or tallest.height < 0.4 * BOX_HEIGHT_PIXELS:
+    if tallest is None or tallest.height < MIN_DOLLAR_HEIGHT_PIXELS:
         return []
     groups: list[list[_Component]] = []
     for component in on_line:
-        if not 0.8 <= component.height / tallest.height <= 1.2:
+        if abs(component.height / tallest.height - 1) > DOLLAR_HEIGHT_TOLERANCE:
             continue
-        if not groups or component.left - groups[-1][-1].right > 0.45 * tallest.height:
+        if not groups or component.left - groups[-1][-1].right > MAX_GLYPH_GAP * tallest.height:
             groups.append([])
         groups[-1].append(component)
     return next(group for group in groups if tallest in group)
@@ -120,10 +132,10 @@ def _select_cents(components: list[_Component], dollars: list[_Component]) -> li
         previous = cents[-1] if cents else last_dollar
         if (
             component.left > (previous.left + previous.right) / 2
-            and component.left - previous.right < 0.45 * height
-            and 0.28 < component.height / height < 0.78
-            and last_dollar.bottom - component.bottom > 0.2 * height
-            and abs(component.top - last_dollar.top) < 0.22 * height
+            and component.left - previous.right < MAX_GLYPH_GAP * height
+            and MIN_CENT_HEIGHT < component.height / height < MAX_CENT_HEIGHT
+            and last_dollar.bottom - component.bottom > MIN_CENT_RAISE * height
+            and abs(component.top - last_dollar.top) < CENT_TOP_TOLERANCE * height
         ):
             cents.append(component)
     return cents
@@ -133,11 +145,11 @@ def _draw_price(
     labels: NDArray[np.int32], dollars: list[_Component], cents: list[_Component]
 ) -> Image.Image:
     dollars_mask, cents_mask = _extract_mask(labels, dollars), _extract_mask(labels, cents)
-    margin = (OUTPUT_HEIGHT_PIXELS - DIGIT_HEIGHT_PIXELS) // 2
+    margin = (LINE_HEIGHT_PIXELS - DIGIT_HEIGHT_PIXELS) // 2
     point_left = 2 * margin + dollars_mask.width
     cents_left = point_left + POINT_WIDTH_PIXELS
     line_image = Image.new(
-        "RGB", (cents_left + cents_mask.width + 2 * margin, OUTPUT_HEIGHT_PIXELS), "white"
+        "RGB", (cents_left + cents_mask.width + 2 * margin, LINE_HEIGHT_PIXELS), "white"
     )
     line_image.paste("black", (2 * margin, margin), dollars_mask)
     line_image.paste("black", (cents_left, margin), cents_mask)

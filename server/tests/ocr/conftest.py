@@ -1,10 +1,6 @@
-from pathlib import Path
-
 import pytest
 
-from dev.price_tags import STICKER_SIZE, TagCanvas
-
-FONT_DIRECTORY = Path(__file__).parents[3] / "assets" / "fonts"
+from dev.price_tags import FONT_DIRECTORY, STICKER_SIZE, TagCanvas
 
 
 @pytest.fixture
