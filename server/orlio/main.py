@@ -2,6 +2,7 @@
 
 from fastapi import APIRouter, Depends, FastAPI
 
+from orlio.assistant.router import router as assistant_router
 from orlio.catalog.router import router as catalog_router
 from orlio.dependencies import get_install_id
 from orlio.errors import ErrorResponse, add_error_handlers
@@ -22,6 +23,7 @@ DEFAULT_MAX_BODY_BYTES = 64 * 1024
 INSTALL_ROUTERS: list[APIRouter] = [
     catalog_router,
     waits_router,
+    assistant_router,
     fx_router,
     geo_router,
     ocr_router,

@@ -6,6 +6,8 @@ from functools import cached_property
 import httpx
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from orlio.assistant.mailer import Mailer, create_mailer
+from orlio.assistant.model.client import ModelClient, create_model_client
 from orlio.clock import Clock, SystemClock
 from orlio.database import SessionFactory, create_engine, create_session_factory
 from orlio.fx.feed import FxFeed, HttpFxFeed
@@ -34,6 +36,8 @@ class Services:
     wait_feed: WaitFeed | None
     fx_feed: FxFeed | None
     country_locator: CountryLocator | None
+    model_client: ModelClient | None
+    mailer: Mailer | None
     optimizer_pool: OptimizerPool = field(default_factory=OptimizerPool)
     is_sample_data_allowed: bool = False
     """Whether rows from a stand-in feed may be served. Never true in production."""
@@ -54,6 +58,8 @@ class Services:
     async def close(self) -> None:
         """Close the connection pools."""
         await self.wait_cache.close()
+        if self.model_client:
+            await self.model_client.close()
         await self.http_client.aclose()
         await self.engine.dispose()
 
@@ -80,6 +86,8 @@ def create_services(settings: Settings) -> Services:
         session_factory=create_session_factory(engine),
         http_client=http_client,
         wait_feed=_create_wait_feed(settings, http_client),
+        model_client=create_model_client(settings),
+        mailer=create_mailer(settings),
         fx_feed=HttpFxFeed(http_client, settings.fx_feed_url) if settings.fx_feed_url else None,
         country_locator=MmdbCountryLocator(settings.geoip_database_path)
         if settings.geoip_database_path

@@ -89,6 +89,13 @@ class Park(CatalogRecord):
     """An open ring: the last vertex does not repeat the first."""
 
 
+class Land(CatalogRecord):
+    """A themed area. `lands.json` lists only those that have aliases."""
+
+    name: str
+    aliases: tuple[str, ...] = ()
+
+
 class Closure(CatalogRecord):
     """An announced closure. Both dates are inclusive."""
 
@@ -113,6 +120,10 @@ class Attraction(CatalogRecord):
     companion_below_inches: int | None = None
     """A shorter rider needs a supervising companion."""
     max_height_inches: int | None = None
+    allows_taller_companion: bool = False
+    """Riders above `max_height_inches` may accompany a child."""
+    is_transport: bool = False
+    """Mainly a way to get somewhere else."""
     duration_minutes: float | None = None
     typical_wait_minutes: int | None = None
     """The median posted wait in regular hours."""

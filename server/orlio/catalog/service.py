@@ -9,6 +9,7 @@ from pydantic import TypeAdapter
 from orlio.catalog.models import (
     Attraction,
     CatalogRecord,
+    Land,
     Park,
     ParkId,
     Restaurant,
@@ -43,6 +44,15 @@ def list_attractions(park_id: ParkId) -> tuple[Attraction, ...]:
 @cache
 def list_restaurants(park_id: ParkId) -> tuple[Restaurant, ...]:
     return _load_records(TypeAdapter(tuple[Restaurant, ...]), f"restaurants/{park_id}.json")
+
+
+@cache
+def list_lands() -> tuple[Land, ...]:
+    """Return the lands that attractions are in, sorted by name."""
+    records = _load_records(TypeAdapter(tuple[Land, ...]), "lands.json")
+    aliases_by_name = {land.name: land.aliases for land in records}
+    names = {record.land for record in _index_attractions().values() if record.land}
+    return tuple(Land(name=name, aliases=aliases_by_name.get(name, ())) for name in sorted(names))
 
 
 @cache

@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from orlio.assistant.jobs import mail_reports, prune_assistant
 from orlio.fx.jobs import refresh_rates
 from orlio.jobs.job import Job
 from orlio.limits.jobs import prune_limits
@@ -15,5 +16,7 @@ JOBS: tuple[Job, ...] = (
     Job("prune-waits", prune_waits, interval=timedelta(days=1)),
     Job("learn-forecasts", learn_forecasts, interval=timedelta(days=1)),
     Job("refresh-rates", refresh_rates, interval=timedelta(hours=6)),
+    Job("mail-reports", mail_reports, interval=timedelta(minutes=5)),
+    Job("prune-assistant", prune_assistant, interval=timedelta(hours=1)),
     Job("prune-limits", prune_limits, interval=timedelta(hours=1)),
 )

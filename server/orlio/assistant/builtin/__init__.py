@@ -1,0 +1,1 @@
+"""The built-in responder, which fills localized templates with facts."""

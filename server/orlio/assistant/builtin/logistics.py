@@ -1,0 +1,52 @@
+"""Answers about the day's logistics, from the catalog's tips."""
+
+from orlio.assistant.builtin.answer import Answer
+from orlio.assistant.facts import Facts
+from orlio.assistant.parsing.cues import Cue
+from orlio.assistant.parsing.intents import TOPIC_CUES
+from orlio.assistant.parsing.question import Question
+from orlio.catalog.models import Park
+from orlio.catalog.service import get_park
+from orlio.catalog.tips import Topic, get_tip
+
+MAX_TIPS = 2
+
+_URGENT_TOPICS = (Topic.FIRST_AID, Topic.LOST_CHILD)
+
+
+def list_topics(question: Question) -> list[Topic]:
+    topics = []
+    for cue in filter(question.has_cue, TOPIC_CUES):
+        if cue is Cue.LOST:
+            topics.append(Topic.LOST_CHILD if question.is_about_rider else Topic.LOST_ITEMS)
+        else:
+            topics.append(Topic(cue.value))
+    if question.has_cue(Cue.BRING) and topics in ([], [Topic.WATER]):
+        topics.insert(0, Topic.OUTSIDE_FOOD)
+    return topics[:MAX_TIPS]
+
+
+def add_tips(answer: Answer, topics: list[Topic], park: Park | None) -> None:
+    for topic in topics:
+        tip = get_tip(topic, park, answer.translator.language)
+        answer.add_text(tip, is_notice=topic in _URGENT_TOPICS)
+        answer.start_paragraph()
+
+
+def answer_logistics(answer: Answer, facts: Facts) -> None:
+    question = facts.question
+    topics = list_topics(question)
+    attraction = next(iter(question.subjects.attractions), None)
+    asks_for_directions = topics in ([], [Topic.TRANSPORT]) and not question.has_cue(
+        Cue.GUEST_SERVICES
+    )
+    if attraction and asks_for_directions:
+        answer.add_sentence("in_park", name=attraction.name, park=get_park(attraction.park_id).name)
+        if attraction.land:
+            answer.add_sentence("in_land", land=attraction.land)
+        return
+    current_park = get_park(facts.request.park_id or facts.park.id)
+    if Topic.TRANSPORT in topics and facts.park.resort != current_park.resort:
+        answer.add_sentence("other_resort", park=facts.park.name)
+        return
+    add_tips(answer, topics or [Topic.GUEST_SERVICES], facts.park)

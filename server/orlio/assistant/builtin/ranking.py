@@ -1,0 +1,125 @@
+"""Selects and orders the rides that an answer may offer."""
+
+import math
+from collections.abc import Callable, Iterable
+
+from orlio.assistant.eligibility import Eligibility
+from orlio.assistant.facts import AttractionState, Facts
+from orlio.assistant.parsing.cues import Cue
+from orlio.catalog.models import Attraction, Coordinates
+
+DEFAULT_TYPICAL_WAIT_MINUTES = 15
+METRES_PER_DEGREE = 111_320
+STRAIGHT_LINE_METRES_PER_MINUTE = 48
+UNKNOWN_WALK_MINUTES = 8
+
+# A ride's typical wait is the best available measure of its appeal. With these weights, a ride
+# with a usual wait of 25 minutes ranks first unless a more popular one is quieter than usual.
+APPEAL_WEIGHT = 6
+WAIT_WEIGHT = 0.6
+AGE_MISMATCH_PENALTY = 12
+MAX_YOUNG_CHILD_AGE = 6
+MIN_OLDER_CHILD_AGE = 10
+
+
+def is_gentle(attraction: Attraction) -> bool:
+    return attraction.intensity == "gentle" and "scary" not in attraction.cautions
+
+
+_FILTER_BY_CUE: dict[Cue, Callable[[Attraction], bool]] = {
+    Cue.GENTLE: is_gentle,
+    Cue.SCARY: is_gentle,
+    Cue.COASTER: lambda attraction: attraction.category == "coaster",
+    Cue.THRILL: lambda attraction: attraction.intensity != "gentle",
+}
+
+
+def estimate_walk_minutes(origin: Coordinates | None, destination: Coordinates | None) -> float:
+    if origin is None:
+        return 0
+    if destination is None:
+        return UNKNOWN_WALK_MINUTES
+    east_degrees = (destination.lng - origin.lng) * math.cos(math.radians(origin.lat))
+    metres = math.hypot(destination.lat - origin.lat, east_degrees) * METRES_PER_DEGREE
+    return metres / STRAIGHT_LINE_METRES_PER_MINUTE
+
+
+def get_origin(facts: Facts) -> Coordinates | None:
+    """Return where the party seems to be: at the last attraction that the question names."""
+    return facts.named_states[-1].attraction.location if facts.named_states else None
+
+
+def get_expected_wait(state: AttractionState) -> int:
+    if state.wait_minutes is not None:
+        return state.wait_minutes
+    return state.attraction.typical_wait_minutes or DEFAULT_TYPICAL_WAIT_MINUTES
+
+
+def _narrow_states(
+    states: list[AttractionState], is_preferred: Callable[[Attraction], bool]
+) -> list[AttractionState]:
+    return [state for state in states if is_preferred(state.attraction)] or states
+
+
+def list_rides(facts: Facts, eligibility: Eligibility) -> list[AttractionState]:
+    """Return the available rides with `eligibility`, except those that the question names."""
+    named_states = facts.named_states
+    states = [
+        state
+        for state in facts.states.values()
+        if state.attraction.kind == "ride"
+        and state.is_available
+        and state.eligibility is eligibility
+        and state not in named_states
+    ]
+    if facts.has_current_waits:
+        return states
+    # A ride without a typical wait has not been seen operating lately.
+    return _narrow_states(states, lambda ride: ride.typical_wait_minutes is not None)
+
+
+def apply_preferences(facts: Facts, states: list[AttractionState]) -> list[AttractionState]:
+    """Keep the rides that the question asks for. A preference that no ride meets is ignored."""
+    question = facts.question
+    if question.has_cue(Cue.ALTERNATIVE):
+        answers = " ".join(turn.text for turn in facts.request.history if turn.role == "assistant")
+        states = _narrow_states(states, lambda ride: ride.name not in answers)
+    for cue, is_preferred in _FILTER_BY_CUE.items():
+        if question.has_cue(cue):
+            states = _narrow_states(states, is_preferred)
+    return _narrow_states(states, lambda ride: ride.land in question.subjects.land_names)
+
+
+def sort_by_wait(facts: Facts, states: Iterable[AttractionState]) -> list[AttractionState]:
+    """Sort by the posted wait, and leave out rides that post none. Ties go to the popular ride."""
+    posting = (row for row in states if row.wait_minutes is not None or not facts.has_current_waits)
+    return sorted(
+        posting,
+        key=lambda row: (get_expected_wait(row), -(row.attraction.typical_wait_minutes or 0)),
+    )
+
+
+def _is_age_mismatch(facts: Facts, attraction: Attraction) -> bool:
+    youngest_age = min((rider.age for rider in facts.riders if rider.age is not None), default=None)
+    if youngest_age is None:
+        return False
+    if youngest_age <= MAX_YOUNG_CHILD_AGE:
+        return not is_gentle(attraction)
+    return youngest_age >= MIN_OLDER_CHILD_AGE and attraction.intensity == "gentle"
+
+
+def sort_by_value(facts: Facts, states: Iterable[AttractionState]) -> list[AttractionState]:
+    """Sort by appeal less the wait and the walk, best first. Transport comes last."""
+    origin = get_origin(facts)
+
+    def rank_state(state: AttractionState) -> tuple[bool, float]:
+        attraction = state.attraction
+        appeal = math.sqrt(attraction.typical_wait_minutes or DEFAULT_TYPICAL_WAIT_MINUTES)
+        cost = (
+            WAIT_WEIGHT * get_expected_wait(state)
+            + estimate_walk_minutes(origin, attraction.location)
+            + AGE_MISMATCH_PENALTY * _is_age_mismatch(facts, attraction)
+        )
+        return attraction.is_transport, cost - APPEAL_WEIGHT * appeal
+
+    return sorted(states, key=rank_state)

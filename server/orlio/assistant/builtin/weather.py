@@ -1,0 +1,59 @@
+"""Answers about rain and heat."""
+
+from orlio.assistant.builtin.answer import Answer
+from orlio.assistant.builtin.attractions import MAX_NAMED_ATTRACTIONS, add_other_park
+from orlio.assistant.builtin.ranking import list_rides, sort_by_value
+from orlio.assistant.builtin.recommendations import add_recommendations
+from orlio.assistant.eligibility import Eligibility
+from orlio.assistant.facts import AttractionState, Facts
+from orlio.assistant.parsing.cues import Cue
+from orlio.catalog.tips import Topic, get_tip
+
+
+def _list_indoor_offers(facts: Facts) -> list[AttractionState]:
+    """Return the indoor rides, then the indoor shows."""
+    shows = [
+        state
+        for state in facts.states.values()
+        if state.attraction.kind == "show"
+        and state.is_available
+        and state.eligibility is Eligibility.CAN_RIDE
+    ]
+    rides = list_rides(facts, Eligibility.CAN_RIDE)
+    states = sort_by_value(facts, rides) + sort_by_value(facts, shows)
+    return [row for row in states if row.attraction.is_indoor and not row.attraction.is_transport]
+
+
+def _describe_named_attractions(answer: Answer, facts: Facts) -> None:
+    for state in facts.named_states[:MAX_NAMED_ATTRACTIONS]:
+        attraction = state.attraction
+        if facts.question.has_cue(Cue.WET):
+            key = "is_wet" if attraction.category == "water" else "is_not_water_ride"
+        else:
+            key = {True: "is_indoor", False: "is_outdoor", None: "indoor_unknown"}[
+                attraction.is_indoor
+            ]
+        answer.add_sentence(key, ride=attraction.name)
+        add_other_park(answer, facts, attraction.name)
+
+
+def answer_weather(answer: Answer, facts: Facts) -> None:
+    has_cue = facts.question.has_cue
+    if has_cue(Cue.WEATHER) or (has_cue(Cue.RAIN) and has_cue(Cue.TOMORROW, Cue.WHEN)):
+        answer.add_sentence("no_forecast")
+    if facts.named_states:
+        _describe_named_attractions(answer, facts)
+    elif has_cue(Cue.WET) and not has_cue(Cue.RAIN, Cue.INDOOR):
+        rides = sort_by_value(facts, list_rides(facts, Eligibility.CAN_RIDE))
+        water_rides = [state for state in rides if state.attraction.category == "water"]
+        if water_rides:
+            add_recommendations(answer, facts, "water_ride", water_rides)
+        else:
+            answer.add_sentence("no_water_ride")
+            add_recommendations(answer, facts, "indoor_ride", _list_indoor_offers(facts))
+    else:
+        add_recommendations(answer, facts, "indoor_ride", _list_indoor_offers(facts))
+    answer.start_paragraph()
+    for cue, topic in ((Cue.RAIN, Topic.STORMS), (Cue.HEAT, Topic.WATER)):
+        if has_cue(cue):
+            answer.add_text(get_tip(topic, facts.park, answer.translator.language))

@@ -1,0 +1,1 @@
+"""The model responder, which streams from an OpenAI-compatible chat endpoint."""

@@ -1,0 +1,1 @@
+"""Recognizes the intent, attractions, ages and heights in a question."""

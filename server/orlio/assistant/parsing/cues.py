@@ -1,0 +1,120 @@
+"""Cues: the concepts that the phrases in `lexicon/` stand for."""
+
+import tomllib
+from enum import StrEnum, auto
+from functools import cache
+from pathlib import Path
+
+from orlio.assistant.parsing.phrase_index import PhraseIndex
+from orlio.assistant.schemas import Language
+
+LEXICON_DIRECTORY = Path(__file__).parent / "lexicon"
+
+
+class Cue(StrEnum):
+    # Waits and rides
+    WAIT = auto()
+    SHORT = auto()
+    UNCROWDED = auto()
+    STATUS = auto()
+    RIDE = auto()
+    NEXT = auto()
+    FINISHED = auto()
+    ADVICE = auto()
+    THRILL = auto()
+    COASTER = auto()
+    GENTLE = auto()
+    SCARY = auto()
+    # Riders
+    HEIGHT = auto()
+    CAN_RIDE = auto()
+    AGE = auto()
+    CHILD = auto()
+    TODDLER = auto()
+    BABY = auto()
+    TEEN = auto()
+    ADULTS_ONLY = auto()
+    # Dining
+    FOOD = auto()
+    MEALTIME = auto()
+    ALLERGY = auto()
+    DIET = auto()
+    TABLE_SERVICE = auto()
+    QUICK_SERVICE = auto()
+    ASIAN = auto()
+    BBQ = auto()
+    BREAKFAST = auto()
+    BURGERS = auto()
+    BUTTERBEER = auto()
+    COFFEE = auto()
+    DRINKS = auto()
+    ICE_CREAM = auto()
+    MEXICAN = auto()
+    PIZZA = auto()
+    SANDWICHES = auto()
+    SEAFOOD = auto()
+    SNACK = auto()
+    SWEET = auto()
+    # Weather
+    RAIN = auto()
+    HEAT = auto()
+    WEATHER = auto()
+    INDOOR = auto()
+    WET = auto()
+    # Times and entertainment
+    HOURS = auto()
+    EARLY_ENTRY = auto()
+    OPEN_OR_CLOSE = auto()
+    WHEN = auto()
+    TOMORROW = auto()
+    PARK = auto()
+    SHOW = auto()
+    PARADE = auto()
+    FIREWORKS = auto()
+    MEET = auto()
+    # Logistics
+    ACCESSIBILITY = auto()
+    BABY_CARE = auto()
+    FIRST_AID = auto()
+    GUEST_SERVICES = auto()
+    HEALTH = auto()
+    LINE_SKIPPING = auto()
+    LOCKERS = auto()
+    PARKING = auto()
+    PAYMENT = auto()
+    PHONE = auto()
+    RESTROOMS = auto()
+    RIDER_SWITCH = auto()
+    SINGLE_RIDER = auto()
+    SMOKING = auto()
+    STROLLERS = auto()
+    TICKETS = auto()
+    TRANSPORT = auto()
+    WATER = auto()
+    LOST = auto()
+    BRING = auto()
+    WHERE = auto()
+    # Conversation
+    DISNEY = auto()
+    UNIVERSAL = auto()
+    REFERENCE = auto()
+    ALTERNATIVE = auto()
+    THANKS = auto()
+    GREETING = auto()
+    OFF_TOPIC = auto()
+    NEUTRAL = auto()
+    """Has no meaning itself. It keeps a common word from matching another cue or a name."""
+
+
+def _load_entries(name: str) -> list[tuple[str, Cue]]:
+    phrases_by_cue = tomllib.loads((LEXICON_DIRECTORY / f"{name}.toml").read_text("utf-8"))
+    return [
+        (phrase.strip(), Cue(cue))
+        for cue, phrases in phrases_by_cue.items()
+        for phrase in phrases.split(",")
+    ]
+
+
+@cache
+def get_cue_index(language: Language) -> PhraseIndex[Cue]:
+    return PhraseIndex(_load_entries("common") + _load_entries(language))
