@@ -11,7 +11,7 @@ import { createPurchaseStore } from '../../storage/purchaseStore';
 const RESTORE_MESSAGE_KEYS = {
   active: 'pass.restore.restored',
   pending: 'pass.restore.pending',
-  expired: 'pass.expired.title',
+  expired: 'pass.restore.notFound',
   none: 'pass.restore.notFound',
 } as const;
 
