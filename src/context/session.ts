@@ -30,8 +30,9 @@ function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // Requests fail instead of pausing while offline, so that screens can offer a next step.
-      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
-      mutations: { networkMode: 'always' },
+      // Results are few and small, and are kept for the session in case the signal drops.
+      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: Infinity },
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
 }
