@@ -11,6 +11,7 @@ import { FakeMap } from '../dev/fakes/FakeMap';
 import { FakeOcrApi } from '../dev/fakes/FakeOcrApi';
 import { FakePermissions } from '../dev/fakes/FakePermissions';
 import { FakePhotoFiles } from '../dev/fakes/FakePhotoFiles';
+import { FakePlannerApi } from '../dev/fakes/FakePlannerApi';
 import { FakeStorage } from '../dev/fakes/FakeStorage';
 import { FakeWaitsApi } from '../dev/fakes/FakeWaitsApi';
 import { FakeWebPage } from '../dev/fakes/FakeWebPage';
@@ -31,6 +32,7 @@ export function createTestServices() {
     fx: new FakeFxApi(clock),
     geo: new FakeGeoApi(),
     ocr: new FakeOcrApi(),
+    planner: new FakePlannerApi(),
     waits: new FakeWaitsApi(clock),
     zones: new FakeZonesApi(),
   };

@@ -5,9 +5,11 @@ import type {
   AssistantApi,
   AssistantRequest,
 } from '../../src/api/assistantApi';
+import type { DayOrder, DayOrderRequest } from '../../src/api/plannerApi';
 import type { AnswerSource, AttractionCard } from '../../src/domain/conversation';
 import type { Language } from '../../src/domain/languages';
 import type { Clock } from '../../src/platform/clock';
+import { createReversedDayOrder } from './FakePlannerApi';
 
 const ANSWERS: Record<Language, string> = {
   en: 'Start with Mad Tea Party.',
@@ -89,6 +91,13 @@ export class FakeAssistantApi implements AssistantApi {
       throw this.error;
     }
     this.reports.push(report);
+  }
+
+  async suggestDayOrder(request: DayOrderRequest): Promise<DayOrder> {
+    if (this.error) {
+      throw this.error;
+    }
+    return createReversedDayOrder(request);
   }
 
   private createStartEvent({ isModelAllowed }: AssistantRequest): AnswerEvent {

@@ -10,6 +10,8 @@ import type { ApiSession } from './httpClient';
 import { createHttpClient } from './httpClient';
 import type { OcrApi } from './ocrApi';
 import { createHttpOcrApi } from './ocrApi';
+import type { PlannerApi } from './plannerApi';
+import { createHttpPlannerApi } from './plannerApi';
 import type { WaitsApi } from './waitsApi';
 import { createHttpWaitsApi } from './waitsApi';
 import type { ZonesApi } from './zonesApi';
@@ -21,6 +23,7 @@ export interface Apis {
   fx: FxApi;
   geo: GeoApi;
   ocr: OcrApi;
+  planner: PlannerApi;
   waits: WaitsApi;
   zones: ZonesApi;
 }
@@ -34,6 +37,7 @@ export function createHttpApis(baseUrl: string, session: ApiSession): Apis {
     fx: createHttpFxApi(httpClient),
     geo: createHttpGeoApi(httpClient),
     ocr: createHttpOcrApi(httpClient),
+    planner: createHttpPlannerApi(httpClient),
     waits: createHttpWaitsApi(httpClient),
     zones: createHttpZonesApi(httpClient),
   };

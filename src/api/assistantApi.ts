@@ -4,6 +4,8 @@ import { answerSourceSchema, attractionCardSchema } from '../domain/conversation
 import { ApiError } from './ApiError';
 import { postEventStream } from './eventStream';
 import type { HttpClient } from './httpClient';
+import type { DayOrder, DayOrderRequest } from './plannerApi';
+import { requestDayOrder } from './plannerApi';
 
 export interface AssistantRequest {
   parkId: string | null;
@@ -37,6 +39,8 @@ export interface AssistantApi {
     signal: AbortSignal,
   ) => Promise<void>;
   reportAnswer: (report: AnswerReport, signal?: AbortSignal) => Promise<void>;
+  /** Does not count towards the daily message limit. */
+  suggestDayOrder: (request: DayOrderRequest, signal?: AbortSignal) => Promise<DayOrder>;
 }
 
 const startSchema = answerSourceSchema.extend({ remainingMessageCount: z.int() });
@@ -91,6 +95,7 @@ export function createHttpAssistantApi(httpClient: HttpClient): AssistantApi {
         throw new ApiError(eventNames.size === 0 ? 'invalid_response' : 'network');
       }
     },
+    suggestDayOrder: (request, signal) => requestDayOrder(httpClient, request, signal),
     reportAnswer: async (report, signal) => {
       await httpClient.sendRequest({
         url: '/assistant/reports',

@@ -1,4 +1,6 @@
-export type ParksStackParamList = {
+import type { PlannerParamList } from './plannerRoutes';
+
+export type ParksStackParamList = PlannerParamList & {
   ParksHome: { segment?: 'assistant' | 'waits' | 'planner' } | undefined;
 };
 

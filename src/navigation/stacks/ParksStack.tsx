@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { DayScreen } from '../../screens/planner/day/DayScreen';
+import { OptimizedDayScreen } from '../../screens/planner/day/OptimizedDayScreen';
 import type { ParksStackParamList } from '../routes/parksRoutes';
 
 const Stack = createNativeStackNavigator<ParksStackParamList>();
@@ -20,6 +22,12 @@ export function ParksStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="ParksHome" component={ParksHomeScreen} />
+      <Stack.Screen name="PlannerDay" component={DayScreen} />
+      <Stack.Screen
+        name="OptimizedDay"
+        component={OptimizedDayScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,42 @@
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+// Accepts 9, 930, 9:30, 9.30, 9h30, 9時30分 and 9:30 Uhr, with an optional half of the day.
+const TIME_PATTERN =
+  /^(午前|午後)?(\d{1,2}?)[:.,h時]?(\d{2})?(?:分|uhr|h)?(?:([ap])\.?(?:m\.?)?)?$/;
+
+function formatMinutes(minutes: number): string {
+  const parts = [Math.floor(minutes / MINUTES_PER_HOUR), minutes % MINUTES_PER_HOUR];
+  return parts.map(part => String(part).padStart(2, '0')).join(':');
+}
+
+/** Returns the `HH:mm` at which `hour` starts. Hours from 24 on belong to the next day. */
+export function formatHour(hour: number): string {
+  return formatMinutes((hour * MINUTES_PER_HOUR) % MINUTES_PER_DAY);
+}
+
+/** Parses a typed time of day into `HH:mm`. Returns null if `text` is not a time. */
+export function parseTimeInput(text: string): string | null {
+  const match = TIME_PATTERN.exec(text.normalize('NFKC').toLowerCase().replace(/\s/g, ''));
+  if (!match) {
+    return null;
+  }
+  const [, prefix, hourText, minuteText, suffix] = match;
+  const halfOfDay = prefix ?? suffix;
+  const minute = Number(minuteText ?? 0);
+  let hour = Number(hourText);
+  if (minute >= MINUTES_PER_HOUR || hour > (halfOfDay ? 12 : 23)) {
+    return null;
+  }
+  if (halfOfDay) {
+    hour = (hour % 12) + (halfOfDay === 'p' || halfOfDay === '午後' ? 12 : 0);
+  }
+  return formatMinutes(hour * MINUTES_PER_HOUR + minute);
+}
+
+/** Moves `HH:mm` to the next multiple of `stepMinutes`, which is negative to go back. */
+export function stepTime(time: string, stepMinutes: number): string {
+  const minutes = Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
+  const steppedMinutes = (Math.floor(minutes / stepMinutes) + 1) * stepMinutes;
+  return formatMinutes((steppedMinutes + MINUTES_PER_DAY) % MINUTES_PER_DAY);
+}

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useSessionResource } from '../context/SessionContext';
+import type { ParkId } from '../domain/parks';
+import { getParkDate } from '../domain/parks';
+import type { PlanItem, TripDay } from '../domain/trip';
+import { listRemainingItems } from '../domain/trip';
+import type { TripState } from '../storage/tripStore';
+import { createTripStore } from '../storage/tripStore';
+import { useNow } from './useNow';
+
+/** Returns a part of the stored trip's state, and re-renders only when that part changes. */
+export function useTripState<Part>(selectPart: (state: TripState) => Part): Part {
+  return useStore(useSessionResource(createTripStore), selectPart);
+}
+
+export function useTripDay(dayId: string): TripDay | undefined {
+  return useTripState(state => state.trip.find(day => day.id === dayId));
+}
+
+/** Returns today's date in Orlando. */
+export function useToday(): string {
+  return getParkDate(useNow());
+}
+
+/** Returns the stops of today's plan that are not ticked off, if that plan is for `parkId`. */
+export function useRemainingStops(parkId: ParkId | null): PlanItem[] {
+  const today = useToday();
+  const day = useTripState(state => state.trip.find(({ date }) => date === today));
+  return useMemo(() => (day?.parkId === parkId ? listRemainingItems(day) : []), [day, parkId]);
+}
