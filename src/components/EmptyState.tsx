@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { spacing } from '../theme/tokens';
 import type { IllustrationName } from './artwork/Illustration';
 import { Illustration } from './artwork/Illustration';

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const SHORT_SCREEN_HEIGHT = 700;
 
-/** Returns whether the window is so short that a layout needs its compact sizes. */
+/** Returns whether the screen is too short for decoration, as on an iPhone SE. */
 export function useIsShortScreen(): boolean {
   return useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
 }

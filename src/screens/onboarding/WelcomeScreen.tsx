@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { Title } from '../../components/Title';
 import { Touchable } from '../../components/Touchable';
 import { LANGUAGE_ENDONYMS, LANGUAGES } from '../../domain/languages';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { createUseStyles, useTheme } from '../../theme/useTheme';
@@ -21,6 +22,7 @@ import { PageIndicator } from './PageIndicator';
 export function WelcomeScreen(): ReactNode {
   const styles = useStyles();
   const { isDark } = useTheme();
+  const isShortScreen = useIsShortScreen();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const selectedLanguage = useSetting('language');
@@ -38,16 +40,18 @@ export function WelcomeScreen(): ReactNode {
           />
         </>
       }>
-      <View style={styles.hero}>
-        <View style={styles.heroArtwork}>
-          <Illustration
-            name={isDark ? 'skylineNight' : 'skylineDay'}
-            width="100%"
-            height="100%"
-            borderRadius={radii.sheet}
-          />
+      {!isShortScreen && (
+        <View style={styles.hero}>
+          <View style={styles.heroArtwork}>
+            <Illustration
+              name={isDark ? 'skylineNight' : 'skylineDay'}
+              width="100%"
+              height="100%"
+              borderRadius={radii.sheet}
+            />
+          </View>
         </View>
-      </View>
+      )}
       <View style={styles.introduction}>
         <Title variant="display">Orlio</Title>
         <Text color="textSecondary">{t('onboarding.tagline')}</Text>
