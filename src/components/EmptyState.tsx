@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { spacing } from '../theme/tokens';
 import type { IllustrationName } from './artwork/Illustration';
 import { Illustration } from './artwork/Illustration';
