@@ -1,5 +1,8 @@
 """The PostgreSQL engine and its sessions."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -43,3 +46,15 @@ def create_engine(settings: Settings) -> AsyncEngine:
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     """Create the factory of sessions on `engine`. Loaded rows stay readable after a commit."""
     return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def open_autocommit_session(session_factory: SessionFactory) -> AsyncIterator[AsyncSession]:
+    """Open a session in which each statement commits by itself.
+
+    Use it for a counter that many requests share. A transaction would keep the row locked until
+    the event loop gets to its commit, and on a busy loop every other request would queue behind it.
+    """
+    async with session_factory() as session:
+        await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        yield session

@@ -5,7 +5,9 @@ from datetime import timedelta
 
 from fastapi.requests import HTTPConnection
 
+from orlio.database import open_autocommit_session
 from orlio.dependencies import InstallIdDep, ServicesDep
+from orlio.limits.models import Install
 from orlio.limits.service import Quota, count_request, hash_address, register_install
 
 
@@ -23,13 +25,13 @@ def limit_per_install(
         connection: HTTPConnection, install_id: InstallIdDep, services: ServicesDep
     ) -> None:
         now = services.clock.now()
-        # A refusal rolls the transaction back, so a refused install id stays new.
-        async with services.session_factory.begin() as session:
-            if await register_install(session, install_id, now):
+        async with open_autocommit_session(services.session_factory) as session:
+            if await session.get(Install, install_id) is None:
                 max_installs = services.settings.new_installs_per_address_per_hour
                 address_quota = Quota("new-installs", max_installs, timedelta(hours=1))
                 host = connection.client.host if connection.client else ""
                 await count_request(session, address_quota, hash_address(host), now)
+                await register_install(session, install_id, now)
             await count_request(session, install_quota, str(install_id), now)
 
     return enforce_limits

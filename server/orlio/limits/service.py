@@ -8,7 +8,8 @@ from ipaddress import ip_address, ip_network
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import case, col
+from sqlalchemy.sql.dml import ReturningInsert
+from sqlmodel import bindparam, case, col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from orlio.errors import ApiError
@@ -26,25 +27,35 @@ class Quota:
     window: timedelta
 
 
+def _build_count_statement() -> ReturningInsert[int, datetime]:
+    new_counter = insert(RateLimitCounter).values(request_count=1)
+    is_expired = col(RateLimitCounter.window_ends_at) <= bindparam("now")
+    return new_counter.on_conflict_do_update(
+        index_elements=["name", "subject"],
+        set_={
+            "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
+            "window_ends_at": case(
+                (is_expired, new_counter.excluded.window_ends_at),
+                else_=RateLimitCounter.window_ends_at,
+            ),
+        },
+    ).returning(col(RateLimitCounter.request_count), col(RateLimitCounter.window_ends_at))
+
+
+# Building this statement costs more than running it, so it is built once.
+_COUNT_STATEMENT = _build_count_statement()
+
+
 async def count_request(session: AsyncSession, quota: Quota, subject: str, now: datetime) -> None:
     """Count one request of `subject` atomically, or raise a 429 if it exceeds `quota`."""
-    is_expired = col(RateLimitCounter.window_ends_at) <= now
-    next_window_end = now + quota.window
-    statement = (
-        insert(RateLimitCounter)
-        .values(name=quota.name, subject=subject, window_ends_at=next_window_end, request_count=1)
-        .on_conflict_do_update(
-            index_elements=["name", "subject"],
-            set_={
-                "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
-                "window_ends_at": case(
-                    (is_expired, next_window_end), else_=RateLimitCounter.window_ends_at
-                ),
-            },
-        )
-        .returning(col(RateLimitCounter.request_count), col(RateLimitCounter.window_ends_at))
-    )
-    request_count, window_ends_at = (await session.exec(statement)).one()
+    parameters = {
+        "name": quota.name,
+        "subject": subject,
+        "window_ends_at": now + quota.window,
+        "now": now,
+    }
+    connection = await session.connection()
+    request_count, window_ends_at = (await connection.execute(_COUNT_STATEMENT, parameters)).one()
     if request_count > quota.max_requests:
         retry_after_seconds = math.ceil((window_ends_at - now).total_seconds())
         raise ApiError(
@@ -72,12 +83,8 @@ def hash_address(host: str) -> str:
     return hashlib.sha256(subscriber.encode()).hexdigest()
 
 
-async def register_install(session: AsyncSession, install_id: UUID, now: datetime) -> bool:
-    """Record `install_id`, and return whether it is new."""
-    statement = (
-        insert(Install)
-        .values(id=install_id, created_at=now)
-        .on_conflict_do_nothing()
-        .returning(col(Install.id))
+async def register_install(session: AsyncSession, install_id: UUID, now: datetime) -> None:
+    """Record `install_id`, unless a concurrent request already has."""
+    await session.exec(
+        insert(Install).values(id=install_id, created_at=now).on_conflict_do_nothing()
     )
-    return (await session.exec(statement)).first() is not None

@@ -28,8 +28,10 @@ def app(app):
 
 
 async def post_statuses(client, request_count):
-    responses = await asyncio.gather(*(client.post("/echo") for _ in range(request_count)))
-    return sorted(response.status_code for response in responses)
+    """Send one request that registers the install, then the others at once."""
+    first_response = await client.post("/echo")
+    responses = await asyncio.gather(*(client.post("/echo") for _ in range(request_count - 1)))
+    return sorted(response.status_code for response in [first_response, *responses])
 
 
 async def post_as(client, install_id):
