@@ -14,6 +14,8 @@ MAX_DECODED_SIDE_PIXELS = 1280
 
 # libvips would otherwise keep recent photos in its operation cache.
 pyvips.cache_set_max(0)
+# A scan takes one core. Each further libvips thread would also hold its own buffers.
+pyvips.concurrency_set(1)
 
 
 def validate_image_header(file: BinaryIO, byte_count: int) -> None:

@@ -47,8 +47,8 @@ def _load_session(file_name: str) -> onnxruntime.InferenceSession:
     options = onnxruntime.SessionOptions()
     # One thread per scan leaves the other cores to the API's other routes.
     options.intra_op_num_threads = 1
-    # Input shapes vary with every scan, so an arena would grow and never be released.
-    options.enable_cpu_mem_arena = False
+    # Input shapes vary with every scan, so a memory plan for each shape would never be reused.
+    options.enable_mem_pattern = False
     return onnxruntime.InferenceSession(
         str(model_path), options, providers=["CPUExecutionProvider"]
     )

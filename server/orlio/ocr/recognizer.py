@@ -2,19 +2,19 @@
 
 import math
 import re
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from decimal import Decimal
 
 from PIL import Image, ImageOps
 
 from orlio.ocr.amounts import Amount, parse_amounts
 from orlio.ocr.detection import detect_boxes, find_text_bounds
-from orlio.ocr.extractor import PrintedPrice, extract_prices, list_candidates
-from orlio.ocr.labels import UNLABELED_WEIGHT
+from orlio.ocr.extractor import list_candidates
 from orlio.ocr.networks import LINE_HEIGHT_PIXELS, TextNetworks
 from orlio.ocr.reading import LineReader, crop_box, crop_line, measure_line_width
 from orlio.ocr.text import Box, TextLine
 from orlio.ocr.typesetting import typeset_superscript_price
+from orlio.ocr.view import View
 
 # The detector finds large digits whole at a coarse scale, and small print at a fine one.
 COARSE_SIDE_PIXELS = 288
@@ -23,20 +23,17 @@ FINE_SIDE_PIXELS = 512
 MAX_UPSCALE = 3
 # Recognition time is proportional to the total width of the line images, so each pass has a limit.
 COARSE_BUDGET_PIXELS = 600
-FINE_BUDGET_PIXELS = 1000
+FINE_BUDGET_PIXELS = 900
 CLOSE_UP_BUDGET_PIXELS = 150
 CONTEXT_BUDGET_PIXELS = 400
 
 ROTATIONS_DEGREES = (0, 90, 270, 180)
 MAX_TILT_RADIANS = math.radians(50)
-# Rotated text yields few legible glyphs, so this many prove that the photo is upright.
-UPRIGHT_LEGIBLE_COUNT = 10
-# Otherwise the most legible rotation wins. These bonuses are in legible glyphs.
+# Bonuses, in legible glyphs, for comparing rotations of which none is clearly upright.
 PRICE_BONUS = 5
 UNROTATED_BONUS = 2
 
-CLEAR_PRICE_CONFIDENCE = 0.9
-MAX_REREAD_COUNT = 3
+MAX_REREAD_COUNT = 2
 MIN_REREAD_HEIGHT_SHARE = 0.5
 REREAD_STRETCH = 1.4
 
@@ -44,34 +41,6 @@ REREAD_STRETCH = 1.4
 SHORT_NUMBER_PATTERN = re.compile(r"(?=.*[\d$])(?!\d{6})(?!.*\d-\d)(?!.*[A-Za-z]{3}).{1,9}")
 WORDS_OR_CODE_PATTERN = re.compile(r"[A-Za-z]{4}|\d{7}")
 TYPESET_PRICE_PATTERN = re.compile(r".*\w\.\w\w")
-
-
-@dataclass(frozen=True)
-class _View:
-    """One rotation of the photo after the coarse pass. `lines` reads the first of `boxes`."""
-
-    image: Image.Image
-    boxes: list[Box]
-    lines: list[TextLine]
-    prices: list[PrintedPrice]
-
-    @property
-    def legible_count(self) -> int:
-        return sum(line.legible_count for line in self.lines)
-
-    @property
-    def is_upright(self) -> bool:
-        glyph_count = sum(len(line.glyphs) for line in self.lines)
-        return self.legible_count >= max(UPRIGHT_LEGIBLE_COUNT, glyph_count / 2)
-
-    @property
-    def has_clear_price(self) -> bool:
-        return any(
-            price.is_headline
-            and price.confidence >= CLEAR_PRICE_CONFIDENCE
-            and price.label_weight >= UNLABELED_WEIGHT
-            for price in self.prices[:1]
-        )
 
 
 class PriceRecognizer:
@@ -84,17 +53,15 @@ class PriceRecognizer:
     def recognize_prices(self, image: Image.Image) -> list[Decimal]:
         """Return the prices that the RGB `image` may show, most likely first."""
         view = self._find_upright_view(image)
+        view = self._reread_numbers(view, view.lines)
         if view.has_clear_price:
-            lines = view.lines + self._read_context(view)
+            view = view.add_readings(self._read_context(view))
         else:
-            lines = view.lines + self._read_fine_lines(view) + self._read_close_up_lines(view)
-        typeset_amounts: list[Amount] = []
-        for box in _select_number_boxes(lines):
-            lines.append(self._read_stretched_line(view.image, box))
-            typeset_amounts += self._read_superscript_price(view.image, box)
-        return list_candidates(extract_prices(lines, view.image.size, typeset_amounts))
+            lines = self._read_fine_lines(view) + self._read_close_up_lines(view)
+            view = self._reread_numbers(view.add_readings(lines), lines)
+        return list_candidates(view.prices)
 
-    def _find_upright_view(self, image: Image.Image) -> _View:
+    def _find_upright_view(self, image: Image.Image) -> View:
         """Return the first rotation that is clearly upright, or else the most legible one."""
         views = []
         for degrees in ROTATIONS_DEGREES:
@@ -106,19 +73,29 @@ class PriceRecognizer:
         scores[0] += UNROTATED_BONUS
         return views[scores.index(max(scores))]
 
-    def _read_coarse_view(self, image: Image.Image) -> _View:
+    def _read_coarse_view(self, image: Image.Image) -> View:
         boxes = _order_boxes(detect_boxes(self._networks, image, COARSE_SIDE_PIXELS))
         lines = self._read_lines(image, boxes, COARSE_BUDGET_PIXELS)
-        return _View(image, boxes, lines, extract_prices(lines, image.size))
+        return View(image, boxes, unread_boxes=boxes[len(lines) :], lines=lines)
 
-    def _read_context(self, view: _View) -> list[TextLine]:
+    def _reread_numbers(self, view: View, lines: list[TextLine]) -> View:
+        """Read the tallest numbers in `lines` in two more ways, whose results vote."""
+        for box in _select_number_boxes(lines):
+            view = view.add_readings(
+                [self._read_stretched_line(view.image, box)],
+                self._read_superscript_price(view.image, box),
+            )
+        return view
+
+    def _read_context(self, view: View) -> list[TextLine]:
         """Read the boxes nearest to the price, which hold its label and any second price."""
         price_box = view.prices[0].box
-        unread_boxes = view.boxes[len(view.lines) :]
-        unread_boxes.sort(key=lambda box: max(price_box.measure_gaps(box)) + box.width / 2)
-        return self._read_lines(view.image, unread_boxes, CONTEXT_BUDGET_PIXELS)
+        boxes = sorted(
+            view.unread_boxes, key=lambda box: max(price_box.measure_gaps(box)) + box.width / 2
+        )
+        return self._read_lines(view.image, boxes, CONTEXT_BUDGET_PIXELS)
 
-    def _read_fine_lines(self, view: _View) -> list[TextLine]:
+    def _read_fine_lines(self, view: View) -> list[TextLine]:
         """Detect again, zoomed in on the text, and read all but the known words and codes."""
         left, top, right, bottom = find_text_bounds(view.boxes, view.image.size)
         crop = view.image.crop((left, top, right, bottom))
@@ -141,7 +118,7 @@ class PriceRecognizer:
         ]
         return self._read_lines(view.image, _order_boxes(new_boxes), FINE_BUDGET_PIXELS)
 
-    def _read_close_up_lines(self, view: _View) -> list[TextLine]:
+    def _read_close_up_lines(self, view: View) -> list[TextLine]:
         """Detect again at a small scale, which finds digits that fill the photo."""
         boxes = _order_boxes(detect_boxes(self._networks, view.image, CLOSE_UP_SIDE_PIXELS))
         return self._read_lines(view.image, boxes, CLOSE_UP_BUDGET_PIXELS)
