@@ -7,8 +7,17 @@ from typing import TextIO
 import structlog
 from structlog.typing import ExcInfo, Processor
 
-# At INFO these libraries log client addresses, upstream URLs or request bodies.
-_RESTRICTED_LOGGERS = ("httpcore", "httpcore2", "httpx", "httpx2", "openai", "uvicorn.error")
+# Below WARNING these libraries log client addresses, upstream URLs, request bodies or photos.
+_RESTRICTED_LOGGERS = (
+    "httpcore",
+    "httpcore2",
+    "httpx",
+    "httpx2",
+    "openai",
+    "PIL",
+    "pyvips",
+    "uvicorn.error",
+)
 
 
 def _format_exception(exc_info: ExcInfo) -> str:
