@@ -80,7 +80,7 @@ export class FakeAssistantApi implements AssistantApi {
       signal.addEventListener('abort', () => stream.fail('cancelled'));
       if (!this.isPaused) {
         stream.sendStart();
-        stream.sendText(ANSWERS[request.language as Language]);
+        stream.sendText(ANSWERS[request.language]);
         stream.finish();
       }
     });

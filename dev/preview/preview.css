@@ -46,6 +46,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 #root.desktop {
   align-items: center;
   justify-content: center;

@@ -1,30 +1,17 @@
 import { z } from 'zod';
-import type { AnswerSource, AttractionCard, Turn } from '../domain/conversation';
+import type { AnswerSource, AttractionCard } from '../domain/conversation';
 import { answerSourceSchema, attractionCardSchema } from '../domain/conversation';
+import type { components } from '../generated/api';
 import { ApiError } from './ApiError';
 import { postEventStream } from './eventStream';
 import type { HttpClient } from './httpClient';
 import type { DayOrder, DayOrderRequest } from './plannerApi';
 import { requestDayOrder } from './plannerApi';
 
-export interface AssistantRequest {
-  parkId: string | null;
-  language: string;
-  partyAges: number[];
-  partyHeightsCm: (number | null)[];
-  question: string;
-  history: Turn[];
-  remainingStops: { title: string; attractionId: string | null; time: string | null }[];
-  isModelAllowed: boolean;
-}
-export interface AnswerReport {
-  answer: string;
-  reason: 'incorrect' | 'unsafe' | 'offensive' | 'other';
-  comment: string | null;
-  responder: 'model' | 'builtin';
-  language: string;
-  parkId: string | null;
-}
+type Schemas = components['schemas'];
+
+export type AssistantRequest = Required<Schemas['AssistantRequest']>;
+export type AnswerReport = Schemas['ReportRequest'];
 
 export type AnswerEvent =
   | { type: 'start'; source: AnswerSource; remainingMessageCount: number }
@@ -43,9 +30,13 @@ export interface AssistantApi {
   suggestDayOrder: (request: DayOrderRequest, signal?: AbortSignal) => Promise<DayOrder>;
 }
 
-const startSchema = answerSourceSchema.extend({ remainingMessageCount: z.int() });
-const deltaSchema = z.object({ text: z.string() });
-const attractionsSchema = z.object({ items: z.array(attractionCardSchema) });
+const startSchema = answerSourceSchema.extend({
+  remainingMessageCount: z.int(),
+}) satisfies z.ZodType<Omit<Schemas['StartEvent'], 'intent'>>;
+const deltaSchema = z.object({ text: z.string() }) satisfies z.ZodType<Schemas['DeltaEvent']>;
+const attractionsSchema = z.object({ items: z.array(attractionCardSchema) }) satisfies z.ZodType<{
+  items: Omit<Schemas['AttractionCard'], 'minHeightCm'>[];
+}>;
 const errorSchema = z.object({ code: z.string() });
 
 function parseData<Data>(schema: z.ZodType<Data>, data: unknown): Data {

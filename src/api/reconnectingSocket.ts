@@ -29,11 +29,12 @@ export function openReconnectingSocket({
 
   function closeSocket(): void {
     clearTimeout(timer);
-    socket.onmessage = null;
-    socket.onclose = null;
-    // React Native cannot close a socket that is still connecting.
-    socket.onopen = socket.close.bind(socket, undefined, undefined);
-    socket.close();
+    const closingSocket = socket;
+    closingSocket.onmessage = null;
+    closingSocket.onclose = null;
+    // On Android, `close` does nothing to a socket that is still connecting.
+    closingSocket.onopen = () => closingSocket.close();
+    closingSocket.close();
   }
 
   function scheduleReconnection(): void {

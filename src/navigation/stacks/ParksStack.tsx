@@ -1,22 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { ParksHomeScreen } from '../../screens/parks/ParksHomeScreen';
 import { DayScreen } from '../../screens/planner/day/DayScreen';
 import { OptimizedDayScreen } from '../../screens/planner/day/OptimizedDayScreen';
 import type { ParksStackParamList } from '../routes/parksRoutes';
 
 const Stack = createNativeStackNavigator<ParksStackParamList>();
-
-function ParksHomeScreen(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Screen hasTabBar>
-      <ScreenHeader title={t('common.tabs.Parks')} />
-    </Screen>
-  );
-}
 
 export function ParksStack(): ReactNode {
   return (

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import type { StoreApi } from 'zustand';
+import { createStore } from 'zustand';
+import type { LocationFix } from '../domain/locationFix';
+import type { ParkId } from '../domain/parks';
+import { findParkAt, PARK_IDS } from '../domain/parks';
+import type { Clock } from '../platform/clock';
+import type { RecordType } from './recordFormat';
+import type { RecordStore } from './RecordStore';
+
+/** A park is about 1 km across, and two of them share a border. */
+const MAX_USABLE_ACCURACY_M = 300;
+/** Long enough for an indoor queue without a fix. */
+const MAX_DETECTION_AGE_MS = 90 * 60_000;
+
+const parkChoiceSchema = z.object({
+  isFollowingLocation: z.boolean(),
+  /** The park while `isFollowingLocation` is false. */
+  chosenParkId: z.enum(PARK_IDS).nullable(),
+});
+
+type ParkChoice = z.infer<typeof parkChoiceSchema>;
+
+export const parkChoiceRecordType: RecordType<ParkChoice> = {
+  name: 'parkChoice',
+  version: 1,
+  schema: parkChoiceSchema,
+};
+
+const DEFAULT_CHOICE: ParkChoice = { isFollowingLocation: true, chosenParkId: null };
+
+export interface ParkSelectionState {
+  /** Null until the record is read. */
+  choice: ParkChoice | null;
+  /** Held in memory only: the user's position is never stored. */
+  detectedParkId: ParkId | null;
+  /** Stops following the location. */
+  choosePark: (parkId: ParkId | null) => void;
+  followLocation: () => void;
+  /** Applies a location check. Without a usable fix, a recent detection stays in force. */
+  applyFix: (fix: LocationFix | null) => void;
+  clearDetection: () => void;
+}
+
+export function selectParkId({ choice, detectedParkId }: ParkSelectionState): ParkId | null {
+  return choice?.isFollowingLocation ? detectedParkId : (choice?.chosenParkId ?? null);
+}
+
+export function createParkSelectionStore({
+  records,
+  services: { clock },
+}: {
+  records: RecordStore;
+  services: { clock: Clock };
+}): StoreApi<ParkSelectionState> {
+  let detectedAtMs = 0;
+
+  const store = createStore<ParkSelectionState>(setState => {
+    function saveChoice(choice: ParkChoice): void {
+      setState({ choice });
+      void records.writeRecord(parkChoiceRecordType, choice);
+    }
+
+    return {
+      choice: null,
+      detectedParkId: null,
+      choosePark: chosenParkId => saveChoice({ isFollowingLocation: false, chosenParkId }),
+      followLocation: () => saveChoice(DEFAULT_CHOICE),
+      applyFix: fix => {
+        const nowMs = clock.getNow().getTime();
+        if (fix && fix.accuracyM <= MAX_USABLE_ACCURACY_M) {
+          detectedAtMs = nowMs;
+          setState({ detectedParkId: findParkAt(fix) });
+        } else if (nowMs - detectedAtMs > MAX_DETECTION_AGE_MS) {
+          setState({ detectedParkId: null });
+        }
+      },
+      clearDetection: () => setState({ detectedParkId: null }),
+    };
+  });
+
+  void records
+    .readRecord(parkChoiceRecordType)
+    .catch(() => null)
+    .then(stored =>
+      store.setState(({ choice }) => ({ choice: choice ?? stored ?? DEFAULT_CHOICE })),
+    );
+  return store;
+}
