@@ -1,4 +1,5 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -7,3 +8,6 @@ jest.mock(
 
 // The first render of a lazily loaded screen includes its Babel transform.
 configure({ asyncUtilTimeout: 15_000 });
+
+// TanStack Query notifies components from a timer, which runs outside the test's own `act` calls.
+notifyManager.setNotifyFunction(notify => act(notify));
