@@ -17,7 +17,7 @@ from orlio.limits.dependencies import limit_per_install
 from orlio.waits.cache import WaitCache
 from orlio.waits.schemas import ParkWaits
 
-CHANGE_CHECK_INTERVAL_SECONDS = 1.0
+CHANGE_CHECK_INTERVAL_SECONDS = 2.0
 SEND_TIMEOUT_SECONDS = 10.0
 MAX_SOCKETS_PER_INSTALL = 5
 
