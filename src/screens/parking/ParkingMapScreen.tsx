@@ -1,0 +1,127 @@
+import List from 'lucide-react-native/icons/list';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactNode } from 'react';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Skeleton } from '../../components/Skeleton';
+import { useLocation } from '../../hooks/useLocation';
+import { usePermission } from '../../hooks/usePermission';
+import type { ParkingScreenProps } from '../../navigation/routes/parkingRoutes';
+import type { MapCamera } from '../../platform/map/map';
+import { ParkingActions } from './components/ParkingActions';
+import { SpotSummary } from './components/SpotSummary';
+import { StatusRow } from './components/StatusRow';
+import { ZoneListSheet } from './components/ZoneListSheet';
+import { getParkingStatus } from './getParkingStatus';
+import { useOverviewCamera } from './hooks/useOverviewCamera';
+import { useParkedSpot } from './hooks/useParkedSpot';
+import { useParkHere } from './hooks/useParkHere';
+import { useRiskZones } from './hooks/useRiskZones';
+import { MapButton } from './map/MapButton';
+import { getPinCamera, getCloseUpCamera } from './map/mapCameras';
+import { MapLayout } from './map/MapLayout';
+import { MapLegend } from './map/MapLegend';
+import { RiskMap } from './map/RiskMap';
+
+export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'>): ReactNode {
+  const { t } = useTranslation();
+  const permission = usePermission('location');
+  const location = useLocation();
+  const { fix } = location;
+  const riskZones = useRiskZones();
+  const { status: spotStatus, spot, loadSpot } = useParkedSpot();
+  const [camera, setCamera] = useOverviewCamera(spot, fix);
+  const restingCameraRef = useRef<MapCamera | null>(null);
+  const [isZoneListOpen, setIsZoneListOpen] = useState(false);
+  const { isLocating, parkHere } = useParkHere({
+    onSaved: () => navigation.navigate('Checklist'),
+    onTimeout: () => openPin('timeout'),
+  });
+  const hasZones = riskZones.zones.length > 0;
+  const status = getParkingStatus(permission.status, location, riskZones);
+
+  const openZone = useCallback(
+    (zoneId: string) => {
+      setIsZoneListOpen(false);
+      navigation.navigate('RiskZone', { zoneId });
+    },
+    [navigation],
+  );
+  const openZoneList = (): void => setIsZoneListOpen(true);
+  const openSpot = (): void => navigation.navigate('ParkedSpot');
+
+  function openPin(reason: 'manual' | 'timeout'): void {
+    navigation.navigate('PinSpot', {
+      reason,
+      camera: getPinCamera(restingCameraRef.current ?? camera),
+    });
+  }
+
+  const allowButton = status === 'undetermined' && (
+    <Button
+      isSmall
+      variant="tonal"
+      label={t('parking.actions.checkHere')}
+      onPress={permission.requestPermission}
+    />
+  );
+
+  return (
+    <MapLayout
+      hasTabBar
+      header={<MapLegend />}
+      handle={hasZones ? { direction: 'up', onSwipe: openZoneList } : undefined}
+      renderMap={padding => (
+        <RiskMap
+          camera={camera}
+          padding={padding}
+          spot={spot}
+          user={fix}
+          onZonePress={openZone}
+          onSpotPress={openSpot}
+          onCameraIdle={restingCamera => (restingCameraRef.current = restingCamera)}
+        />
+      )}
+      mapButtons={
+        <>
+          {hasZones && (
+            <MapButton icon={List} label={t('parking.zones.title')} onPress={openZoneList} />
+          )}
+          {fix && (
+            <MapButton
+              icon={LocateFixed}
+              label={t('parking.map.recenter')}
+              onPress={() => setCamera(getCloseUpCamera(fix))}
+            />
+          )}
+        </>
+      }
+      footer={
+        <>
+          {spotStatus === 'loading' && <Skeleton width="100%" height={54} />}
+          {spotStatus === 'failed' && <Button label={t('common.tryAgain')} onPress={loadSpot} />}
+          {spotStatus === 'loaded' && (
+            <ParkingActions
+              spot={spot}
+              isLocating={isLocating}
+              onParkHere={parkHere}
+              onPinByHand={() => openPin('manual')}
+            />
+          )}
+        </>
+      }>
+      {spot ? (
+        <SpotSummary spot={spot} fix={fix} onPress={openSpot} />
+      ) : (
+        <StatusRow status={spotStatus === 'failed' ? 'loadFailed' : status} action={allowButton} />
+      )}
+      <ZoneListSheet
+        isOpen={isZoneListOpen}
+        fix={fix}
+        onSelect={openZone}
+        onClose={() => setIsZoneListOpen(false)}
+      />
+    </MapLayout>
+  );
+}

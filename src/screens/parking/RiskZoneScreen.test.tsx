@@ -1,0 +1,69 @@
+import { act, screen } from '@testing-library/react-native';
+import { createRiskZone } from '../../../dev/fakes/createRiskZone';
+import { SAMPLE_POSITIONS } from '../../../dev/fakes/samplePositions';
+import { createTestServices } from '../../../test/createTestServices';
+import { pressButton, pressByRole } from '../../../test/renderApp';
+import { renderParking } from '../../../test/support/renderParking';
+
+async function openZone(zoneId, services = createTestServices()) {
+  const { map } = await renderParking({ services });
+  await screen.findAllByRole('button', { name: /Flagged area –/ });
+  await act(async () => map.props.polygons.find(({ id }) => id === zoneId).onPress());
+  return services;
+}
+
+test.each([
+  'Flagged area – high',
+  'Reviewed January 11, 2027',
+  'Police calls about break-ins: 287',
+  '2009–2015 · Orlando Police Department',
+  '2019 · Brazilian Voice',
+])('pressing a zone shows "%s"', async expectedText => {
+  await openZone('international-premium-outlets');
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('a source without years is marked as undated', async () => {
+  await openZone('calypso-cay');
+
+  expect(screen.getByText('undated · WFTV')).toBeVisible();
+});
+
+test('a source opens its page', async () => {
+  const { device } = await openZone('mall-at-millenia');
+
+  await pressByRole('link', /Police calls/);
+
+  expect(device.openedUrls).toEqual(['https://github.com/cforlando/OPD-Visualizations']);
+});
+
+test('a zone without sources says so', async () => {
+  const services = createTestServices();
+  services.apis.zones.result = [createRiskZone(SAMPLE_POSITIONS.unflagged)];
+  await renderParking({ services });
+
+  await pressButton('Test lots, Flagged area – high');
+
+  expect(screen.getByText('No source is listed for this area.')).toBeVisible();
+});
+
+test('the list of zones starts with the nearest and opens it', async () => {
+  await renderParking({ position: SAMPLE_POSITIONS.elevatedZone });
+  await pressButton('Flagged areas');
+
+  expect(screen.getAllByRole('button', { name: / · \d/ })[0]).toHaveTextContent(/^Vineland/);
+  await pressButton('Calypso Cay Way, Kissimmee');
+
+  expect(await screen.findByText('undated · WFTV')).toBeVisible();
+});
+
+test('the levels differ in outline as well as colour', async () => {
+  const { map } = await renderParking();
+
+  const isDashedById = Object.fromEntries(
+    map.props.polygons.map(({ id, isDashed }) => [id, isDashed]),
+  );
+
+  expect(isDashedById).toMatchObject({ 'mall-at-millenia': false, 'calypso-cay': true });
+});

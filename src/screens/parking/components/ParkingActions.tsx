@@ -1,0 +1,81 @@
+import CarFront from 'lucide-react-native/icons/car-front';
+import Footprints from 'lucide-react-native/icons/footprints';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Replace from 'lucide-react-native/icons/replace';
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { ConfirmationSheet } from '../../../components/sheet/ConfirmationSheet';
+import type { ParkedSpot } from '../../../domain/parkedSpot';
+import { usePermission } from '../../../hooks/usePermission';
+import { useWalkBack } from '../hooks/useSpotActions';
+
+export interface ParkingActionsProps {
+  spot: ParkedSpot | null;
+  isLocating: boolean;
+  onParkHere: () => void;
+  onPinByHand: () => void;
+}
+
+/** The drawer's two buttons. Saving a spot over another one asks first. */
+export function ParkingActions({
+  spot,
+  isLocating,
+  onParkHere,
+  onPinByHand,
+}: ParkingActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const { status, openSettings } = usePermission('location');
+  const walkBack = useWalkBack();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isDenied = status === 'denied';
+  const saveAction = isDenied
+    ? { label: t('parking.actions.pinByHand'), icon: MapPin, onPress: onPinByHand }
+    : { label: t('parking.actions.parkHere'), icon: CarFront, onPress: onParkHere };
+
+  function confirmReplacement(): void {
+    setIsConfirming(false);
+    saveAction.onPress();
+  }
+
+  return (
+    <>
+      {spot ? (
+        <ButtonRow>
+          <Button
+            label={t('parking.actions.walkBack')}
+            icon={Footprints}
+            onPress={() => walkBack(spot)}
+          />
+          <Button
+            label={saveAction.label}
+            variant="outlined"
+            isLoading={isLocating}
+            onPress={() => setIsConfirming(true)}
+          />
+        </ButtonRow>
+      ) : (
+        <ButtonRow>
+          <Button {...saveAction} isLoading={isLocating} />
+          <Button
+            label={isDenied ? t('common.openSettings') : t('parking.actions.pinByHand')}
+            variant="outlined"
+            onPress={isDenied ? openSettings : onPinByHand}
+          />
+        </ButtonRow>
+      )}
+      <ConfirmationSheet
+        isOpen={isConfirming}
+        icon={Replace}
+        title={t('parking.replace.title')}
+        message={t('parking.replace.message')}
+        confirmLabel={t('parking.replace.confirm')}
+        cancelLabel={t('parking.replace.cancel')}
+        onConfirm={confirmReplacement}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

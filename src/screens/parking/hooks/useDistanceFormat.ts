@@ -1,0 +1,29 @@
+import type { Coordinates } from '../../../domain/geometry';
+import { getDistanceMeters } from '../../../domain/geometry';
+import type { LocationFix } from '../../../domain/locationFix';
+import { isImprecise } from '../../../domain/locationFix';
+import { useSetting } from '../../../hooks/useSettings';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { formatDistance } from '../parkingFormats';
+
+export interface DistanceFormat {
+  formatLength: (distanceM: number) => string;
+  /** Marks the distance as an estimate when `fix` is imprecise. */
+  formatDistanceFrom: (fix: LocationFix, destination: Coordinates) => string;
+}
+
+/** Returns distance formatters in the user's units and language. */
+export function useDistanceFormat(): DistanceFormat {
+  const formatters = useFormatters();
+  const homeCountry = useSetting('homeCountry');
+  const formatLength = (distanceM: number): string =>
+    formatDistance(distanceM, homeCountry, formatters);
+
+  return {
+    formatLength,
+    formatDistanceFrom: (fix, destination) => {
+      const text = formatLength(getDistanceMeters(fix, destination));
+      return isImprecise(fix.accuracyM) ? `~${text}` : text;
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { ApiError } from '../../../api/ApiError';
+import type { ZonesApi } from '../../../api/zonesApi';
+import { riskZonesSchema } from '../../../api/zonesApi';
+import { useApis, useSessionResource } from '../../../context/SessionContext';
+import type { Coordinates } from '../../../domain/geometry';
+import type { RiskZone, ZoneCheck } from '../../../domain/riskZones';
+import { createZoneChecker } from '../../../domain/riskZones';
+import bundledZones from '../../../generated/zones.json';
+import { useCachedResponse } from '../../../hooks/useCachedResponse';
+import { createCacheRecordType } from '../../../storage/cacheRecord';
+
+const MAX_AGE_MS = 60 * 60_000;
+
+const zonesRecordType = createCacheRecordType<RiskZone[]>('riskZones', riskZonesSchema);
+
+export interface RiskZones {
+  zones: readonly RiskZone[];
+  checkZone: (point: Coordinates) => ZoneCheck;
+}
+
+function parseBundledZones(): RiskZone[] {
+  return riskZonesSchema.parse(bundledZones);
+}
+
+async function fetchZones(zonesApi: ZonesApi, signal: AbortSignal): Promise<RiskZone[]> {
+  const zones = await zonesApi.getZones(signal);
+  // A server with nothing imported must not replace a usable copy.
+  if (zones.length === 0) {
+    throw new ApiError('invalid_response');
+  }
+  return zones;
+}
+
+/** Returns the server's zones, else the cached copy, else the list bundled with the app. */
+export function useRiskZones(): RiskZones {
+  const zonesApi = useApis().zones;
+  const fallbackZones = useSessionResource(parseBundledZones);
+  const { value } = useCachedResponse({
+    recordType: zonesRecordType,
+    fetchValue: signal => fetchZones(zonesApi, signal),
+    maxAgeMs: MAX_AGE_MS,
+  });
+  const zones = value ?? fallbackZones;
+  return useMemo(() => ({ zones, checkZone: createZoneChecker(zones) }), [zones]);
+}

@@ -1,0 +1,14 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../renderApp';
+import { renderParking } from '../support/renderParking';
+
+test('clearing the spot removes its marker from the map', async () => {
+  await renderParking({ spot: {} });
+  await pressButton('Your parked car');
+
+  await pressButton('Clear spot');
+
+  expect(await screen.findByText('Spot cleared')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Parking risk map')).toBeVisible();
+  expect(screen.queryByLabelText('Your parked car')).toBeNull();
+});
