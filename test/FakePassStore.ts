@@ -20,6 +20,8 @@ export type FakeStoreBehavior =
 export class FakePassStore implements PassStore {
   behavior: FakeStoreBehavior = 'active';
   purchases: StorePurchase[] = [];
+  /** How long `buy` takes, in place of a payment sheet. */
+  paymentDurationMs = 0;
 
   private readonly listeners = new Set<() => void>();
 
@@ -65,6 +67,9 @@ export class FakePassStore implements PassStore {
   }
 
   async buy(): Promise<StoreResult> {
+    if (this.paymentDurationMs > 0) {
+      await new Promise<void>(resolve => setTimeout(resolve, this.paymentDurationMs));
+    }
     const outcome = this.completePayment();
     return { ...outcome, ...(await this.listPurchases()) };
   }

@@ -4,6 +4,7 @@ import { FakePassStore } from '../../test/FakePassStore';
 import type { FakeClock } from './FakeClock';
 
 const PURCHASES_KEY = 'purchases';
+const PAYMENT_DURATION_MS = 700;
 
 /** Creates a fake store whose account survives a reload and "Clear all data", as a real one does. */
 export function createPersistentPassStore(clock: FakeClock): FakePassStore {
@@ -11,6 +12,7 @@ export function createPersistentPassStore(clock: FakeClock): FakePassStore {
   const passStore = new FakePassStore(clock, purchases => {
     void storage.setItem(PURCHASES_KEY, JSON.stringify(purchases));
   });
+  passStore.paymentDurationMs = PAYMENT_DURATION_MS;
   void storage.getItem(PURCHASES_KEY).then(text => {
     const storedPurchases = JSON.parse(text ?? '[]') as StorePurchase[];
     passStore.purchases = [...storedPurchases, ...passStore.purchases];

@@ -13,7 +13,11 @@ interface OpenOptions {
   services?: ReturnType<typeof createTestServices>;
 }
 
-async function openPass({ behavior = 'active', passAgeInDays, services = createTestServices() }: OpenOptions = {}) {
+async function openPass({
+  behavior = 'active',
+  passAgeInDays,
+  services = createTestServices(),
+}: OpenOptions = {}) {
   services.passStore.behavior = behavior;
   const entries = passAgeInDays === undefined ? {} : createPassEntry(TEST_NOW, passAgeInDays);
   await renderApp({ services, entries, tab: 'Settings' });
@@ -26,7 +30,8 @@ describe('the offer', () => {
     const services = createTestServices();
     const product = await services.passStore.getProduct();
     let resolveProduct = () => {};
-    services.passStore.getProduct = () => new Promise(resolve => (resolveProduct = () => resolve(product)));
+    services.passStore.getProduct = () =>
+      new Promise(resolve => (resolveProduct = () => resolve(product)));
     await openPass({ services });
 
     expect(screen.getByLabelText('Loading the price')).toBeOnTheScreen();
@@ -96,7 +101,9 @@ describe('buying', () => {
 
     await pressButton(EXTEND_LABEL);
 
-    expect(await screen.findByText(/next one when your pass ends, on Apr 15, 2027/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/next one when your pass ends, on Apr 15, 2027/),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -136,7 +143,9 @@ describe('waiting for approval', () => {
 
   test('a request that the store cannot list can be sent again', async () => {
     const { passStore } = await openPass();
-    jest.spyOn(passStore, 'buy').mockResolvedValueOnce({ status: 'pending', purchases: [], isExhaustive: false });
+    jest
+      .spyOn(passStore, 'buy')
+      .mockResolvedValueOnce({ status: 'pending', purchases: [], isExhaustive: false });
     await pressButton(BUY_LABEL);
 
     await pressButton('Send a new request');

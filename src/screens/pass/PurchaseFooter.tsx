@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Info from 'lucide-react-native/icons/info';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,7 @@ export function PurchaseFooter({ entitlement, actions }: PurchaseFooterProps): R
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { data: product, isError, isFetching, refetch } = usePassProduct();
-  const { purchaseProblem, runningAction } = actions;
+  const { refusalReason, runningAction } = actions;
   const activePass = entitlement.state === 'active' ? entitlement : null;
 
   if (activePass && activePass.pendingSince !== null) {
@@ -35,7 +36,7 @@ export function PurchaseFooter({ entitlement, actions }: PurchaseFooterProps): R
       />
     );
   }
-  if (activePass && purchaseProblem === 'limitReached') {
+  if (activePass && refusalReason === 'limit_reached') {
     return (
       <Banner
         icon={CircleAlert}
@@ -65,7 +66,7 @@ export function PurchaseFooter({ entitlement, actions }: PurchaseFooterProps): R
     );
   }
 
-  const isRefused = purchaseProblem === 'refused';
+  const isRefused = refusalReason === 'declined' || refusalReason === 'limit_reached';
   const isPurchasing = runningAction === 'buy';
   const offerLabel = t(activePass ? 'pass.active.extend' : 'pass.offer.buy');
   const actionLabel = isRefused ? t('pass.purchase.tryAgain') : offerLabel;
@@ -78,6 +79,9 @@ export function PurchaseFooter({ entitlement, actions }: PurchaseFooterProps): R
 
   return (
     <>
+      {refusalReason === 'cancelled' && (
+        <Banner icon={Info} tone="neutral" title={t('pass.purchase.cancelled')} />
+      )}
       {isRefused && <Banner icon={CircleAlert} tone="error" title={t('pass.purchase.refused')} />}
       <Button
         label={isPurchasing ? t('pass.purchase.inProgress') : pricedLabel}

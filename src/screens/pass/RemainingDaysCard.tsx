@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { countRemainingDays, PASS_DURATION_DAYS } from '../../domain/entitlement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme/tokens';
 import { createUseStyles } from '../../theme/useTheme';
@@ -17,12 +18,14 @@ export function RemainingDaysCard({ expiresAt }: RemainingDaysCardProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   const dayCount = countRemainingDays(expiresAt, useNow().getTime());
+  const title = t('pass.active.daysLeft', { count: dayCount });
+  useAnnouncement(title);
 
   return (
     <Card style={styles.card}>
       <View style={styles.texts}>
         <Text role="heading" variant="titleLarge">
-          {t('pass.active.daysLeft', { count: dayCount })}
+          {title}
         </Text>
         <Text variant="caption" color="textSecondary">
           {t('pass.active.noRenewal')}

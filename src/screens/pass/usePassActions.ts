@@ -5,7 +5,7 @@ import { useToast } from '../../components/toast/useToast';
 import { useServices, useSessionResource } from '../../context/SessionContext';
 import { deriveEntitlement, EMPTY_PURCHASE_HISTORY } from '../../domain/entitlement';
 import type { EntitlementState } from '../../domain/entitlement';
-import type { StoreOutcome } from '../../platform/passStore/PassStore';
+import type { RefusalReason } from '../../platform/passStore/PassStore';
 import { createPurchaseStore } from '../../storage/purchaseStore';
 
 const RESTORE_MESSAGE_KEYS = {
@@ -17,16 +17,10 @@ const RESTORE_MESSAGE_KEYS = {
 
 export type PassAction = 'buy' | 'restore' | 'checkApproval';
 
-export type PurchaseProblem = 'refused' | 'limitReached';
-
 export interface PassActions extends Record<PassAction, () => void> {
   runningAction: PassAction | null;
   /** Why the latest action, if it was a purchase, did not succeed. */
-  purchaseProblem: PurchaseProblem | null;
-}
-
-function isCancelled(outcome: StoreOutcome): boolean {
-  return outcome.status === 'refused' && outcome.reason === 'cancelled';
+  refusalReason: RefusalReason | null;
 }
 
 /** Runs the store actions of the Pass screen and reports their results. */
@@ -42,21 +36,18 @@ export function usePassActions(): PassActions {
     return deriveEntitlement(history, clock.getNow().getTime()).state;
   }
 
-  async function buyPass(): Promise<PurchaseProblem | null> {
+  async function buyPass(): Promise<RefusalReason | null> {
     const outcome = await buy();
     if (outcome.status === 'active') {
       device.playHaptic('success');
-      showToast({ message: t('pass.purchase.succeeded') });
-    } else if (isCancelled(outcome)) {
-      showToast({ message: t('pass.purchase.cancelled') });
-    } else if (outcome.status === 'refused') {
-      return outcome.reason === 'limit_reached' ? 'limitReached' : 'refused';
     }
-    return null;
+    return outcome.status === 'refused' ? outcome.reason : null;
   }
 
   async function restorePurchases(): Promise<null> {
-    const messageKey = isCancelled(await restore())
+    const outcome = await restore();
+    const isCancelled = outcome.status === 'refused' && outcome.reason === 'cancelled';
+    const messageKey = isCancelled
       ? 'pass.restore.cancelled'
       : RESTORE_MESSAGE_KEYS[getEntitlementState()];
     showToast({ message: t(messageKey) });
@@ -65,8 +56,7 @@ export function usePassActions(): PassActions {
 
   async function checkApproval(): Promise<null> {
     await synchronize();
-    const state = getEntitlementState();
-    if (state === 'pending') {
+    if (getEntitlementState() === 'pending') {
       showToast({ message: t('pass.pending.stillWaiting') });
     }
     return null;
@@ -74,7 +64,7 @@ export function usePassActions(): PassActions {
 
   const handlers = { buy: buyPass, restore: restorePurchases, checkApproval };
   const { mutate, isPending, variables, data } = useMutation({
-    mutationFn: (action: PassAction): Promise<PurchaseProblem | null> => handlers[action](),
+    mutationFn: (action: PassAction): Promise<RefusalReason | null> => handlers[action](),
     onError: () => showToast({ message: t('pass.unavailable.title'), isError: true }),
   });
 
@@ -83,6 +73,6 @@ export function usePassActions(): PassActions {
     restore: () => mutate('restore'),
     checkApproval: () => mutate('checkApproval'),
     runningAction: isPending ? variables : null,
-    purchaseProblem: data ?? null,
+    refusalReason: data ?? null,
   };
 }

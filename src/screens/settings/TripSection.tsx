@@ -37,7 +37,6 @@ export function TripSection(): ReactNode {
         <SettingsRow
           icon={Users}
           title={t('settings.party.title')}
-          aria-label={`${t('settings.party.title')}, ${summary}`}
           value={showsAges ? undefined : summary}
           trailing={
             showsAges && (

@@ -6,9 +6,16 @@ async function openPass({ press, t }: SceneContext) {
   await press('button', new RegExp(`^${t('pass.title')},`));
 }
 
-async function buyPass(context: SceneContext) {
+async function startPurchase(context: SceneContext) {
   await openPass(context);
   await context.press('button', /R\$49\.90$/);
+}
+
+async function buyPass(context: SceneContext) {
+  await startPurchase(context);
+  const progressLabel = context.page.getByText(context.t('pass.purchase.inProgress'));
+  await progressLabel.waitFor();
+  await progressLabel.waitFor({ state: 'hidden' });
 }
 
 const activePass = createPassEntry(new Date(), 2);
@@ -27,7 +34,7 @@ export const scenes: Scene[] = [
   {
     name: 'purchasing',
     arrangeServices: ({ passStore }) => (passStore.buy = () => new Promise(() => {})),
-    open: buyPass,
+    open: startPurchase,
   },
   {
     name: 'unavailable',

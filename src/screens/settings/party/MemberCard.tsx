@@ -18,6 +18,7 @@ import { AGE_RULE, convertHeight, HEIGHT_RANGES } from '../../../domain/party';
 import { useSetting } from '../../../hooks/useSettings';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import { AgeStepper } from './AgeStepper';
 import type { MemberDraft, PartyDraft } from './usePartyDraft';
 import { isHeightInvalid } from './usePartyDraft';
@@ -76,6 +77,8 @@ function HeightRow({ draft, member, position, showsAllErrors }: MemberCardProps)
   const { formatNumber } = useFormatters();
   const unit = useSetting('heightUnit');
   const [isFocused, setIsFocused] = useState(false);
+  const { typography } = useTheme();
+  const showsError = isHeightInvalid(member) && (!isFocused || showsAllErrors);
   const otherUnit = unit === 'cm' ? 'in' : 'cm';
   const unitSymbol = t(`settings.party.unitSymbols.${unit}`);
   const otherUnitSymbol = t(`settings.party.unitSymbols.${otherUnit}`);
@@ -87,7 +90,7 @@ function HeightRow({ draft, member, position, showsAllErrors }: MemberCardProps)
   return (
     <View style={styles.heightSection}>
       <Divider />
-      <View style={styles.row}>
+      <View style={[styles.row, styles.heightRow]}>
         <RowLabel
           leading={
             <View style={styles.heightIcon}>
@@ -103,17 +106,18 @@ function HeightRow({ draft, member, position, showsAllErrors }: MemberCardProps)
           inputMode="decimal"
           suffix={unitSymbol + conversion}
           value={member.heightText}
+          errorMessage={
+            showsError
+              ? t('settings.party.heightError', { ...HEIGHT_RANGES[unit], unit: unitSymbol })
+              : null
+          }
           containerStyle={styles.heightField}
+          style={{ fontFamily: typography.numeric.fontFamily }}
           onChangeText={heightText => draft.setHeightText(member.id, heightText)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
         />
       </View>
-      {isHeightInvalid(member) && (!isFocused || showsAllErrors) && (
-        <FieldError
-          message={t('settings.party.heightError', { ...HEIGHT_RANGES[unit], unit: unitSymbol })}
-        />
-      )}
     </View>
   );
 }
@@ -151,6 +155,7 @@ const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   ageControls: { flexDirection: 'row', marginLeft: 'auto' },
   heightSection: { gap: spacing.md, paddingRight: 10 },
-  heightIcon: { width: 40, alignItems: 'center' },
-  heightField: { flexGrow: 1, flexBasis: 196 },
+  heightRow: { alignItems: 'flex-start', columnGap: spacing.lg },
+  heightIcon: { width: 40, height: 52, alignItems: 'center', justifyContent: 'center' },
+  heightField: { flexGrow: 1, flexBasis: 186 },
 });

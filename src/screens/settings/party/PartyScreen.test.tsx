@@ -29,7 +29,10 @@ test('stores added people with their ages and heights', async () => {
   typeText('Age of person 2', '5');
   typeText('Height of person 2', '1,08');
 
-  expect(await readSettings(services)).toMatchObject({ partyAges: [36, 5], partyHeightsCm: [null, 108] });
+  expect(await readSettings(services)).toMatchObject({
+    partyAges: [36, 5],
+    partyHeightsCm: [null, 108],
+  });
 });
 
 test('removing a person keeps each height with its age', async () => {

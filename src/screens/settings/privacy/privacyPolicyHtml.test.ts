@@ -12,7 +12,9 @@ function createHtml(t: TFunction, language: Language) {
 
 test.each(LANGUAGES)('the %s page has every section of its translation', async language => {
   const i18n = await createI18n(language);
-  const sections = Object.values<{ text: string }>(i18n.getResource(language, 'translation', 'privacy'));
+  const sections = Object.values<{ text: string }>(
+    i18n.getResource(language, 'translation', 'privacy'),
+  );
   const html = createHtml(i18n.t, language);
 
   expect(sections.filter(({ text }) => !html.includes(text))).toEqual([]);
@@ -20,7 +22,9 @@ test.each(LANGUAGES)('the %s page has every section of its translation', async l
 
 test.each(LANGUAGES)('the %s page states the same retention periods', async language => {
   const { t } = await createI18n(language);
-  const body = createHtml(t, language).split('<main>')[1]!.replace(/<[^>]+>/g, '');
+  const body = createHtml(t, language)
+    .split('<main>')[1]!
+    .replace(/<[^>]+>/g, '');
 
   expect(body.match(/\d+/g)).toEqual(['31', '2', '90']);
 });
