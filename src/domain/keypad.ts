@@ -20,5 +20,5 @@ export function applyKey(text: string, key: string): string {
 
 /** Returns whether `text` is the start of an amount below one, which needs no message yet. */
 export function isIncompleteAmount(text: string): boolean {
-  return /^(0[.,]0*)?$/.test(text);
+  return /^(0[.,]0?)?$/.test(text);
 }

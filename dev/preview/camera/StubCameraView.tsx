@@ -76,7 +76,12 @@ export function StubCameraView({ ref, isTorchOn, onReady }: CameraViewProps): Re
 
   return (
     <>
-      <canvas ref={canvasRef} style={isTorchOn ? styles.litCanvas : styles.canvas} />
+      <canvas
+        ref={canvasRef}
+        role="img"
+        aria-label={pickedImage ? 'Picked image' : 'Sample tag'}
+        style={isTorchOn ? styles.litCanvas : styles.canvas}
+      />
       <label title="Open an image file" style={styles.fileButton}>
         +
         <input

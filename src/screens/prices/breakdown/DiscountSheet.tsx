@@ -93,7 +93,7 @@ function DiscountForm({
   const preview = applyDiscounts(tagPriceUsd, replaceDiscount(pct));
   return (
     <>
-      <View role="radiogroup" aria-label={t('prices.discount.inputLabel')} style={styles.presets}>
+      <View role="radiogroup" aria-label={t('prices.discount.title')} style={styles.presets}>
         {PRESET_PCTS.map(presetPct => (
           <Chip
             key={presetPct}

@@ -20,12 +20,11 @@ export function useDeleteScan(): (scan: ScanRecord) => Promise<void> {
     if (!deletedScan) {
       return;
     }
+    const { photoUri } = deletedScan;
     // The timer outlives the screen, as the toast does.
-    const removalTimer = setTimeout(() => {
-      if (deletedScan.photoUri) {
-        void photos.removeTemporary(deletedScan.photoUri);
-      }
-    }, PHOTO_REMOVAL_DELAY_MS);
+    const removalTimer = photoUri
+      ? setTimeout(() => photos.removeTemporary(photoUri), PHOTO_REMOVAL_DELAY_MS)
+      : undefined;
     const undoDeletion = (): void => {
       clearTimeout(removalTimer);
       void addScan(deletedScan);
