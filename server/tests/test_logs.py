@@ -6,6 +6,7 @@ import httpx
 import pytest
 import structlog
 
+from dev.price_tags import BUNDLED_FONT_PATHS, encode_image, generate_tag
 from orlio.logs import configure_logging
 from tests.support.servers import INSTALL_HEADERS, INSTALL_ID
 
@@ -59,3 +60,12 @@ async def test_logs_hold_no_question_age_photo_address_or_install_id(server_url,
     assert len(read_events(log_stream, "request")) == 4
     for private_text in ("private", "[7]", "203.0.113.77", INSTALL_ID):
         assert private_text not in log_stream.getvalue()
+
+
+async def test_scan_logs_nothing_but_its_request(client, log_stream):
+    photo = encode_image(generate_tag(0, BUNDLED_FONT_PATHS).photo, "PNG")
+
+    await client.post("/ocr", files={"image": ("tag.png", photo)})
+
+    entries = [json.loads(line) for line in log_stream.getvalue().splitlines()]
+    assert [(entry["event"], entry["status"]) for entry in entries] == [("request", 200)]

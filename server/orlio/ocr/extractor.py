@@ -16,6 +16,8 @@ MIN_CONFIDENCE = 0.5
 # The headline is the photo's largest text. It is usually the price, so it needs less evidence.
 MIN_HEADLINE_CONFIDENCE = 0.2
 HEADLINE_HEIGHT_SHARE = 0.85
+# A brand name is often larger than the price, so words count at this share of their height.
+WORD_HEIGHT_WEIGHT = 0.6
 # A redrawn superscript price is read more reliably than the original, so its vote counts more.
 TYPESET_VOTE_WEIGHT = 4
 # "$5" beside a reading of "$5.79" has most likely lost its cents.
@@ -44,7 +46,6 @@ class PrintedPrice:
     box: Box
     confidence: float
     label_weight: float
-    is_headline: bool
     score: float
 
     @property
@@ -58,7 +59,7 @@ def extract_prices(
 ) -> list[PrintedPrice]:
     """Return the likeliest prices first. `lines` may hold several readings of the same text."""
     amounts = [amount for line in [*lines, *_join_cents(lines)] for amount in parse_amounts(line)]
-    headline_height = max((line.text_height for line in lines if line.legible_count > 1), default=0)
+    headline_height = _measure_headline_height(lines)
     prices = []
     for readings in _group_by_position([*typeset_amounts, *amounts]):
         best = readings[0]
@@ -70,9 +71,7 @@ def extract_prices(
         prominence = best.box.height * _weigh_position(best.box, image_size)
         score = prominence * label_weight * math.sqrt(best.confidence)
         votes = _count_votes(readings, typeset_amounts)
-        prices.append(
-            PrintedPrice(votes, best.box, best.confidence, label_weight, is_headline, score)
-        )
+        prices.append(PrintedPrice(votes, best.box, best.confidence, label_weight, score))
     prices.sort(key=lambda price: -price.score)
     if len(prices) > 1 and _is_markdown(prices[1], prices[0]):
         prices[0], prices[1] = prices[1], prices[0]
@@ -89,6 +88,15 @@ def list_candidates(prices: Sequence[PrintedPrice]) -> list[Decimal]:
     min_score = MIN_SCORE_SHARE * prices[0].score
     values = [value for score, value in sorted(scored_values, reverse=True) if score >= min_score]
     return list(dict.fromkeys([prices[0].value, *values]))[:MAX_CANDIDATE_COUNT]
+
+
+def _measure_headline_height(lines: Sequence[TextLine]) -> float:
+    heights = [
+        line.text_height * (1 if re.search(r"\d", line.text) else WORD_HEIGHT_WEIGHT)
+        for line in lines
+        if line.legible_count > 1
+    ]
+    return max(heights, default=0)
 
 
 def _join_cents(lines: Sequence[TextLine]) -> Iterator[TextLine]:

@@ -9,8 +9,11 @@ from orlio.ocr.amounts import Amount
 from orlio.ocr.text import Box, TextLine
 
 UNLABELED_WEIGHT = 1.0
+# A word on another line may label something else, so it cannot demote a much larger price.
+MIN_ADJACENT_WEIGHT = 0.5
 # The greatest distance of a label on the amount's row, in digit heights.
 MAX_ROW_GAP = 3
+NEGATIVE_PATTERN = re.compile(r" ?- ?\$?")
 # "2 for $5" and "2/$5" announce an offer.
 MULTIPLE_PATTERN = re.compile(r"(?<![\d.])\d\d? ?(/|for) ?[$s]? ?$", re.IGNORECASE)
 
@@ -44,6 +47,8 @@ def weigh_label(amount: Amount, lines: Sequence[TextLine]) -> float | None:
 def _weigh_inline_label(amount: Amount) -> float | None:
     if MULTIPLE_PATTERN.search(amount.text_before):
         return CURRENT_PRICE.weight
+    if NEGATIVE_PATTERN.fullmatch(amount.text_before):
+        return SAVINGS.weight
     *earlier_parts, prefix = re.split(r"\d", amount.text_before)
     suffix, *later_parts = re.split(r"\d", amount.text_after)
     prefix_weight, suffix_weight = _weigh_prefix(prefix), _weigh_suffix(suffix)
@@ -72,7 +77,7 @@ def _weigh_adjacent_label(box: Box, lines: Sequence[TextLine]) -> float | None:
         along, down = box.measure_offset(line.box)
         is_suffix = along > box.width / 2 and abs(down) < box.height / 2
         if weight := _weigh_suffix(line.text) if is_suffix else _weigh_prefix(line.text):
-            return weight
+            return max(weight, MIN_ADJACENT_WEIGHT)
     return None
 
 

@@ -1,5 +1,6 @@
 """One rotation of a photo, and what has been read in it so far."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
 from functools import cached_property
@@ -59,12 +60,14 @@ class View:
 
     @property
     def has_clear_price(self) -> bool:
-        """Whether the largest text is a current price with a single, confident reading."""
+        """Whether the largest number is a current price with a single, confident reading."""
         if not self.prices:
             return False
         best = self.prices[0]
+        number_boxes = [line.box for line in self.lines if re.search(r"\d\d", line.text)]
+        largest_box = max(number_boxes, key=lambda box: box.height, default=best.box)
         return (
-            best.is_headline
+            largest_box.overlaps(best.box)
             and best.confidence >= CLEAR_PRICE_CONFIDENCE
             and best.label_weight >= UNLABELED_WEIGHT
             and len(best.votes) == 1

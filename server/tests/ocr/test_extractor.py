@@ -155,6 +155,16 @@ def test_label_on_the_line_above_applies_to_the_price_below():
     assert extract_candidates(*lines) == [29.99, 49.99]
 
 
+def test_nearby_word_does_not_demote_a_much_larger_price():
+    lines = [
+        create_line("17.89", top=380, height=25),
+        create_line("Instant Savings", top=450, height=15),
+        create_line("13.99", top=480, height=70),
+    ]
+
+    assert extract_candidates(*lines) == [13.99, 17.89]
+
+
 def test_former_price_alone_is_offered():
     assert extract_candidates(create_line("MSRP $59.50")) == [59.5]
 
@@ -164,7 +174,7 @@ def test_unit_price_ranks_second(unit_text):
     assert extract_candidates(create_line(unit_text), create_line("$4.99", top=540)) == [4.99, 1.25]
 
 
-@pytest.mark.parametrize("savings_text", ["SAVE $10.00", "$10 OFF"])
+@pytest.mark.parametrize("savings_text", ["SAVE $10.00", "$10 OFF", "-10.00"])
 def test_savings_are_not_offered_beside_a_price(savings_text):
     assert extract_candidates(create_line(savings_text), create_line("$39.99", top=540)) == [39.99]
 
