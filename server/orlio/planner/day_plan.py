@@ -14,6 +14,7 @@ from orlio.planner.schemas import (
     HoursResponse,
     ItemOrderResponse,
     StopEstimate,
+    StopRequest,
     StopStatus,
     Timeline,
     TimelineResponse,
@@ -78,16 +79,15 @@ class _DayPlan:
         origin_location = origin.location if origin else get_park(request.park_id).gate
         walk_minutes = compute_walk_minutes([origin_location, *(s.location for s in self.stops)])
 
-        # A party with an early reservation leaves the gate in time for it.
+        # The day starts early enough for a reservation before opening, or one that is under way.
+        now_minute = conditions.now_minute or 0
         departure_minutes = [
             resolved.stop.latest_minute - walk - 1
             for resolved, walk in zip(self.stops, walk_minutes[0, 1:], strict=True)
             if resolved.stop.is_fixed
         ]
         self._problem = DayProblem(
-            start_minute=max(
-                min([hours.open_minute, *departure_minutes]), conditions.now_minute or 0
-            ),
+            start_minute=min([max(hours.open_minute, now_minute), *departure_minutes]),
             close_minute=hours.close_minute,
             stops=[resolved.stop for resolved in self.stops],
             walk_minutes=walk_minutes,
@@ -124,10 +124,8 @@ class _DayPlan:
                 continue
             is_missed = timelines.is_fixed_time_missed[position, 0]
             status: StopStatus = "fixed_time_missed" if is_missed else "scheduled"
-            start_minute = timelines.start_minutes[position, 0]
             wait = round_wait(timelines.wait_minutes[position, 0]) if stop.wait_curve else None
-            rounded_minute = start_minute - start_minute % TIME_STEP_MINUTES
-            time = format_time(max(rounded_minute, stop.earliest_minute))
+            time = _format_start(timelines.start_minutes[position, 0], request)
             estimates.append(
                 StopEstimate(id=request.id, status=status, time=time, wait_minutes=wait)
             )
@@ -142,3 +140,11 @@ def _delay_until_own_time(resolved: ResolvedStop) -> Stop:
     time = resolved.request.time
     earliest_minute = max(resolved.stop.earliest_minute, parse_time(time) if time else 0)
     return replace(resolved.stop, earliest_minute=earliest_minute)
+
+
+def _format_start(start_minute: float, request: StopRequest) -> str:
+    """Round down to a step, but not to before a time that the user gave and the stop keeps."""
+    rounded_minute = start_minute - start_minute % TIME_STEP_MINUTES
+    if request.time and rounded_minute <= parse_time(request.time) <= start_minute:
+        return request.time
+    return format_time(rounded_minute)

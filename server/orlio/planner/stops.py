@@ -70,12 +70,12 @@ def resolve_stops(
     resolved_stops = []
     for request, record in zip(requests, records, strict=True):
         curve = conditions.find_curve(record.id) if record else None
-        stop = Stop(_estimate_duration(request.kind, record, curve), curve, hours.open_minute)
+        stop = Stop(_estimate_duration(request.kind, record, curve), curve, first_minute)
         if request.is_fixed_time and request.time:
             minute = parse_time(request.time)
             stop = replace(stop, earliest_minute=minute, latest_minute=minute, is_fixed=True)
         elif period := meal_periods.get(request.id):
-            earliest_minute = max(period[0], hours.open_minute)
+            earliest_minute = max(period[0], first_minute)
             stop = replace(stop, earliest_minute=earliest_minute, latest_minute=period[1])
         elif request.attraction_id in conditions.down_ids:
             stop = replace(stop, earliest_minute=first_minute + DOWNTIME_MINUTES)
@@ -126,7 +126,8 @@ def _estimate_duration(
 def _find_excluded_status(
     stop: Stop, record: Attraction | Restaurant | None, conditions: ParkConditions
 ) -> StopStatus | None:
-    if stop.is_fixed and stop.latest_minute < (conditions.now_minute or 0):
+    end_minute = stop.latest_minute + stop.duration_minutes
+    if stop.is_fixed and end_minute <= (conditions.now_minute or 0):
         return "fixed_time_missed"
     if not isinstance(record, Attraction):
         return None

@@ -125,6 +125,17 @@ def test_fixed_time_in_the_past_takes_no_time_from_the_rest_of_today():
     ]
 
 
+def test_reservation_that_is_under_way_delays_the_next_stop():
+    lunch = {"kind": "meal", "time": "12:00", "isFixedTime": True}
+
+    stops = estimate_stops(lunch, {"kind": "other"}, conditions=replace(CONDITIONS, now_minute=730))
+
+    assert [(stop.status, stop.time) for stop in stops] == [
+        ("scheduled", "12:00"),
+        ("scheduled", "12:50"),
+    ]
+
+
 def test_ride_that_is_down_is_postponed():
     conditions = replace(CONDITIONS, now_minute=720, down_ids=frozenset({SPACE_MOUNTAIN}))
 
