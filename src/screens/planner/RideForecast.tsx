@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Forecast } from '../../api/plannerApi';
 import { Button } from '../../components/Button';
-import { SampleDataBadge } from '../../components/SampleDataBadge';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useApis } from '../../context/SessionContext';
@@ -98,7 +97,6 @@ export function RideForecast({
       ) : (
         <Skeleton width="100%" height={FORECAST_CHART_HEIGHT} borderRadius={radii.field} />
       )}
-      {forecast?.isSample && <SampleDataBadge />}
     </View>
   );
 }

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DayEstimate } from '../../../api/plannerApi';
-import { SampleDataBadge } from '../../../components/SampleDataBadge';
 import { Text } from '../../../components/Text';
 import type { TripDay } from '../../../domain/trip';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme/tokens';
+import { FeedCredit } from '../../waits/FeedCredit';
 import { usePlannerFormatters } from '../usePlannerFormatters';
 
 export interface EstimateNotesProps {
@@ -46,9 +46,8 @@ export function EstimateNotes({ day, estimate }: EstimateNotesProps): ReactNode 
 
   return (
     <View style={styles.notes}>
-      {estimate.isSample && <SampleDataBadge />}
       <Text variant="bodySmall" color="textSecondary">
-        {basis.join(' ')}
+        {basis.join('\n')}
       </Text>
       {defaultLines.length > 0 && (
         <View>
@@ -58,6 +57,7 @@ export function EstimateNotes({ day, estimate }: EstimateNotesProps): ReactNode 
           </Text>
         </View>
       )}
+      <FeedCredit attribution={estimate.attribution} isSample={estimate.isSample} />
     </View>
   );
 }

@@ -90,7 +90,7 @@ function Preview({ day, itemOrder, onClose }: PreviewProps): ReactNode {
         <Banner
           icon={ClockAlert}
           title={t('planner.optimized.unfit', { count: unfitTitles.length })}
-          message={unfitTitles.join(' · ')}
+          message={[...new Set(unfitTitles)].join(' · ')}
         />
       )}
       <Card style={styles.card}>

@@ -213,7 +213,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    columnGap: spacing.sm,
     rowGap: 2,
   },
   badge: { minHeight: 22, paddingHorizontal: spacing.sm },

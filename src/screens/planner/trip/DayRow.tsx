@@ -35,7 +35,7 @@ export function DayRow({ day, isToday, ...handleProps }: DayRowProps): ReactNode
     <Card style={styles.card}>
       <DragHighlight />
       <Touchable
-        aria-label={joinCaption(formatLongDate(day.date), name, caption)}
+        accessibilityHint={formatLongDate(day.date)}
         style={styles.content}
         onPress={() => navigation.navigate('PlannerDay', { dayId: day.id })}>
         <DayLabel date={day.date} parkId={day.parkId} emblemSize={54} />
