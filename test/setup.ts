@@ -1,10 +1,14 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Reanimated follows a scroll view by its native tag, which the preset's mock does not have.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 // The first render of a lazily loaded screen includes its Babel transform.
 configure({ asyncUtilTimeout: 15_000 });
