@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../renderApp';
+import { setUpLongTimeouts } from '../support/longTimeouts';
 import { renderParking } from '../support/renderParking';
+
+setUpLongTimeouts();
 
 test('clearing the spot removes its marker from the map', async () => {
   await renderParking({ spot: {} });

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { SAMPLE_POSITIONS } from '../../../dev/fakes/samplePositions';
 import { SAVED_SPOT } from '../../../test/fixtures/parkedSpot';
 import { pressButton } from '../../../test/renderApp';
+import { setUpLongTimeouts } from '../../../test/support/longTimeouts';
 import { getStoredSpot, renderParking } from '../../../test/support/renderParking';
 
 const spotWithPhoto = { photoFileName: 'row.jpg' };
@@ -17,7 +18,7 @@ function getHeaderImage() {
   return screen.getByRole('button', { name: 'Photo of your parking spot' }).findByType(Image);
 }
 
-afterEach(() => jest.useRealTimers());
+const runTimeouts = setUpLongTimeouts();
 
 test.each([
   'Row C14, by the blue sign',
@@ -78,11 +79,10 @@ test('an edited note is kept when its sheet is dismissed', async () => {
 describe('Clear spot', () => {
   test('is undone together with the photo', async () => {
     const services = await openSpot({ spot: spotWithPhoto });
-    jest.useFakeTimers();
     await pressButton('Clear spot');
 
     await pressButton('Undo');
-    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    await runTimeouts(10_000);
 
     expect(getStoredSpot(services)).toEqual({ ...SAVED_SPOT, ...spotWithPhoto });
     expect([...services.photos.savedNames]).toEqual(['row.jpg']);
@@ -90,10 +90,9 @@ describe('Clear spot', () => {
 
   test('deletes the photo once Undo has expired', async () => {
     const { photos } = await openSpot({ spot: spotWithPhoto });
-    jest.useFakeTimers();
     await pressButton('Clear spot');
 
-    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    await runTimeouts(10_000);
 
     expect([...photos.savedNames, ...photos.temporaryUris]).toEqual([]);
   });
@@ -110,7 +109,6 @@ describe('Clear spot', () => {
 
   test('is not undone over a newer spot', async () => {
     const services = await openSpot({ position: SAMPLE_POSITIONS.unflagged });
-    jest.useFakeTimers();
     await pressButton('Clear spot');
     await pressButton('I parked here');
 

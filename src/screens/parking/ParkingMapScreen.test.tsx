@@ -3,12 +3,13 @@ import { SAMPLE_POSITIONS } from '../../../dev/fakes/samplePositions';
 import { createTestServices } from '../../../test/createTestServices';
 import { createSpotEntry, SAVED_SPOT } from '../../../test/fixtures/parkedSpot';
 import { pressButton, pressByRole, renderApp, restartApp } from '../../../test/renderApp';
+import { setUpLongTimeouts } from '../../../test/support/longTimeouts';
 import { getStoredSpot, renderParking } from '../../../test/support/renderParking';
 
 const { highZone, elevatedZone, unflagged } = SAMPLE_POSITIONS;
 const CORRIDOR_CENTER = { lat: 28.437, lng: -81.464 };
 
-afterEach(() => jest.useRealTimers());
+const runTimeouts = setUpLongTimeouts();
 
 describe('the status', () => {
   test.each([
@@ -158,10 +159,9 @@ describe('"I parked here"', () => {
 
   test('times out into the pin when no fix arrives', async () => {
     await renderParking();
-    jest.useFakeTimers();
     await pressButton('I parked here');
 
-    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    await runTimeouts(10_000);
 
     expect(screen.getByText('No location signal here. Place the pin by hand.')).toBeVisible();
   });
