@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
@@ -10,10 +11,11 @@ import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 import { Title } from '../../components/Title';
 import type { Entitlement } from '../../domain/entitlement';
-import { useFormatters } from '../../i18n/useFormatters';
 import { usePassProduct } from '../../hooks/usePassProduct';
+import { useFormatters } from '../../i18n/useFormatters';
+import { lightTones } from '../../theme/colors';
 import { radii, spacing } from '../../theme/tokens';
-import { createUseStyles, useTheme } from '../../theme/useTheme';
+import { createUseStyles, ThemeContext, useTheme } from '../../theme/useTheme';
 
 /** The ground colour of the skyline illustration, which the stub continues. */
 const STUB_COLOR = '#06281D';
@@ -45,7 +47,7 @@ export function PassCard({ entitlement }: PassCardProps): ReactNode {
         <Title color="onBrandSurface" accentColor="highlight">
           {t('pass.title')}
         </Title>
-        {state !== 'none' && <Badge label={t(`pass.state.${state}`)} {...BADGES[state]} />}
+        {state !== 'none' && <StateBadge state={state} />}
       </View>
       <Illustration name="skylineNight" width="100%" height={isCompact ? 150 : 190} />
       <View style={styles.stub}>
@@ -68,6 +70,18 @@ export function PassCard({ entitlement }: PassCardProps): ReactNode {
         <View style={[styles.notch, styles.rightNotch]} />
       </View>
     </View>
+  );
+}
+
+/** The card is dark in both themes, so its badge always takes the light theme's tones. */
+function StateBadge({ state }: { state: keyof typeof BADGES }): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const badgeTheme = useMemo(() => ({ ...theme, tones: lightTones }), [theme]);
+  return (
+    <ThemeContext value={badgeTheme}>
+      <Badge label={t(`pass.state.${state}`)} {...BADGES[state]} />
+    </ThemeContext>
   );
 }
 
@@ -118,9 +132,10 @@ interface FieldProps {
 function Field({ label, value, isTrailing = false }: FieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const alignmentStyle = isTrailing && styles.trailingText;
   return (
     <View accessible style={[styles.field, isTrailing && styles.trailingField]}>
-      <Text variant="caption" color="brandLabel">
+      <Text variant="caption" color="brandLabel" style={alignmentStyle}>
         {label}
       </Text>
       {value === null ? (
@@ -130,7 +145,7 @@ function Field({ label, value, isTrailing = false }: FieldProps): ReactNode {
           style={styles.placeholder}
         />
       ) : (
-        <Text variant="titleMedium" color="onBrandSurface">
+        <Text variant="titleMedium" color="onBrandSurface" style={alignmentStyle}>
           {value}
         </Text>
       )}
@@ -161,6 +176,7 @@ const useStyles = createUseStyles(({ colors }) => ({
   },
   field: { flexShrink: 1, gap: 2 },
   trailingField: { alignItems: 'flex-end' },
+  trailingText: { textAlign: 'right' },
   placeholder: {
     width: 72,
     height: 22,

@@ -170,6 +170,22 @@ describe('restoring', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('reports a cancelled sign-in', async () => {
+    const { passStore } = await openPass();
+    jest
+      .spyOn(passStore, 'restore')
+      .mockResolvedValue({
+        status: 'refused',
+        reason: 'cancelled',
+        purchases: [],
+        isExhaustive: false,
+      });
+
+    await pressButton('Restore purchases');
+
+    expect(await screen.findByText('Restore cancelled')).toBeOnTheScreen();
+  });
+
   test('reports an unreachable store and keeps the pass', async () => {
     const { passStore } = await openPass({ passAgeInDays: 2 });
     await screen.findByRole('button', { name: EXTEND_LABEL });

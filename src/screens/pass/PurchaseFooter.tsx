@@ -10,8 +10,8 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import type { Entitlement } from '../../domain/entitlement';
 import { PASS_DURATION_MS } from '../../domain/entitlement';
-import { useFormatters } from '../../i18n/useFormatters';
 import { usePassProduct } from '../../hooks/usePassProduct';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { PassActions } from './usePassActions';
 
 export interface PurchaseFooterProps {
