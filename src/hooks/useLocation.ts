@@ -10,11 +10,13 @@ import { usePermission } from './usePermission';
 export interface LocationState {
   /** Null until the first fresh fix, and whenever the location is not being watched. */
   fix: LocationFix | null;
+  /** The latest fix of this watch, however old. It is only a starting point for a map. */
+  lastKnownFix: LocationFix | null;
   /** True when there is no fix and the device reported an error or the wait timed out. */
   isUnavailable: boolean;
 }
 
-const INITIAL_STATE: LocationState = { fix: null, isUnavailable: false };
+const INITIAL_STATE: LocationState = { fix: null, lastKnownFix: null, isUnavailable: false };
 
 /**
  * Watches the device's position while `isEnabled`, the permission is granted, the calling screen
@@ -32,14 +34,17 @@ export function useLocation(isEnabled = true): LocationState {
     if (!shouldWatch) {
       return undefined;
     }
-    const setUnavailable = (): void => setState({ fix: null, isUnavailable: true });
+    const setUnavailable = (): void =>
+      setState(previous => ({ ...previous, fix: null, isUnavailable: true }));
     const timer = setTimeout(setUnavailable, FIX_TIMEOUT_MS);
     const unsubscribe = location.subscribe(update => {
       if (update === 'unavailable') {
         setUnavailable();
       } else if (isFreshFix(update, clock.getNow().getTime())) {
         clearTimeout(timer);
-        setState({ fix: update, isUnavailable: false });
+        setState({ fix: update, lastKnownFix: update, isUnavailable: false });
+      } else {
+        setState(previous => ({ ...previous, lastKnownFix: update }));
       }
     });
     return () => {

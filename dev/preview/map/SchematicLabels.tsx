@@ -13,7 +13,8 @@ interface Label {
 
 const FONT_SIZE = 11;
 const CHARACTER_WIDTH = 6.2;
-const ROAD_LABEL_SPACING = 380;
+const ROAD_LABEL_SPACING = 290;
+const MIN_LABELED_RADIUS = 30;
 const MIN_SIDE_ROAD_ZOOM = 13.5;
 const MAIN_ROAD_NAMES = ['I-4', 'US-192', 'International Dr'];
 
@@ -21,7 +22,7 @@ function createRoadLabels(road: (typeof roadShapes)[number], scale: number): Lab
   const spacing = ROAD_LABEL_SPACING / scale;
   const kind = /\d/.test(road.name) ? 'shield' : 'street';
   const labels: Label[] = [];
-  let distanceToNext = spacing / 3;
+  let distanceToNext = spacing * 0.8;
   for (const [start, end] of getSegments(road.points)) {
     const length = Math.hypot(end.x - start.x, end.y - start.y);
     const slopeDegrees = (Math.atan((end.y - start.y) / (end.x - start.x)) * 180) / Math.PI;
@@ -32,6 +33,21 @@ function createRoadLabels(road: (typeof roadShapes)[number], scale: number): Lab
     distanceToNext -= length;
   }
   return labels;
+}
+
+function createPlaceLabels(area: (typeof areaShapes)[number], scale: number): Label[] {
+  const { name, kind, labelSide, center, radius } = area;
+  if (!name) {
+    return [];
+  }
+  const position = { ...center };
+  if (radius * scale < MIN_LABELED_RADIUS) {
+    const distance = radius + ((name.length * CHARACTER_WIDTH) / 2 + 8) / scale;
+    position.x += labelSide === 'west' ? -distance : distance;
+  } else if (kind === 'mall') {
+    position.y += radius + FONT_SIZE / scale;
+  }
+  return [{ text: name, kind: 'place', position, angle: 0 }];
 }
 
 function getHalfSize({ text, angle }: Label): Point {
@@ -53,12 +69,7 @@ function areOverlapping(first: Label, second: Label, scale: number): boolean {
 
 /** Lays out the labels of the whole map, dropping any that overlaps an earlier one. */
 function createLabels(zoom: number, scale: number): Label[] {
-  // A mall's name goes below it, clear of the markers at its centre.
-  const placeLabels = areaShapes.flatMap(({ name, kind, center, radius }): Label[] => {
-    const offset = kind === 'mall' ? Math.max(radius * 0.8, 22 / scale) : 0;
-    const position = { x: center.x, y: center.y + offset };
-    return name ? [{ text: name, kind: 'place', position, angle: 0 }] : [];
-  });
+  const placeLabels = areaShapes.flatMap(area => createPlaceLabels(area, scale));
   const roadLabels = roadShapes
     .filter(({ name }) => zoom >= MIN_SIDE_ROAD_ZOOM || MAIN_ROAD_NAMES.includes(name))
     .flatMap(road => createRoadLabels(road, scale));

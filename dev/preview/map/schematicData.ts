@@ -12,6 +12,8 @@ export interface SchematicRoad {
 export interface SchematicArea {
   kind: 'park' | 'water' | 'mall';
   name?: string;
+  /** Where the name goes while the area is too small to hold it. The default is east. */
+  labelSide?: 'west';
   lat: number;
   lng: number;
   radiusM: number;
@@ -135,13 +137,27 @@ export const AREAS: SchematicArea[] = [
   { kind: 'park', name: 'EPCOT', lat: 28.3718, lng: -81.5496, radiusM: 520 },
   { kind: 'park', name: 'Hollywood Studios', lat: 28.3572, lng: -81.5605, radiusM: 360 },
   { kind: 'park', name: 'Animal Kingdom', lat: 28.3593, lng: -81.5905, radiusM: 520 },
-  { kind: 'park', name: 'Universal Studios', lat: 28.4782, lng: -81.468, radiusM: 370 },
-  { kind: 'park', name: 'Islands of Adventure', lat: 28.4718, lng: -81.4712, radiusM: 330 },
+  {
+    kind: 'park',
+    name: 'Universal Studios',
+    labelSide: 'west',
+    lat: 28.4782,
+    lng: -81.468,
+    radiusM: 370,
+  },
+  {
+    kind: 'park',
+    name: 'Islands of Adventure',
+    labelSide: 'west',
+    lat: 28.4718,
+    lng: -81.4712,
+    radiusM: 330,
+  },
   { kind: 'park', name: 'Epic Universe', lat: 28.441, lng: -81.4478, radiusM: 400 },
   { kind: 'park', name: 'SeaWorld', lat: 28.4105, lng: -81.4612, radiusM: 360 },
-  { kind: 'mall', name: 'International Premium Outlets', lat: 28.475, lng: -81.4508, radiusM: 240 },
-  { kind: 'mall', name: 'Vineland Premium Outlets', lat: 28.3875, lng: -81.4918, radiusM: 220 },
-  { kind: 'mall', name: 'The Mall at Millenia', lat: 28.4858, lng: -81.4316, radiusM: 240 },
+  { kind: 'mall', name: 'Premium Outlets', lat: 28.4744, lng: -81.4502, radiusM: 185 },
+  { kind: 'mall', name: 'Vineland Outlets', lat: 28.3875, lng: -81.4918, radiusM: 220 },
+  { kind: 'mall', name: 'Mall at Millenia', lat: 28.4858, lng: -81.4316, radiusM: 240 },
   { kind: 'mall', name: 'The Florida Mall', lat: 28.4458, lng: -81.394, radiusM: 330 },
   { kind: 'mall', name: 'Factory Stores', lat: 28.3497, lng: -81.4882, radiusM: 170 },
   { kind: 'water', lat: 28.428, lng: -81.49, radiusM: 1050 },

@@ -33,6 +33,15 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeVisible();
 });
 
+test.each([
+  [SAMPLE_POSITIONS.highZone, '<8 m'],
+  [{ ...SAMPLE_POSITIONS.unflagged, accuracyM: 150 }, '~440 m'],
+])('the distance from %j is no more exact than the fix: "%s"', async (position, expectedText) => {
+  await openSpot({ position });
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
 test('the distance is hidden without location', async () => {
   await openSpot({ permission: 'denied' });
 

@@ -40,6 +40,14 @@ describe('the location permission', () => {
     expect(permissions.statuses.location).toBe('undetermined');
   });
 
+  test('is requested by the status row', async () => {
+    await renderParking({ permission: 'undetermined', position: highZone });
+
+    await pressButton('Check where you are');
+
+    expect(await screen.findByText('You’re in a high-risk area')).toBeVisible();
+  });
+
   test('is requested by "I parked here", which then continues', async () => {
     await renderParking({ permission: 'undetermined', position: highZone });
 
@@ -164,6 +172,15 @@ describe('"I parked here"', () => {
     await runTimeouts(10_000);
 
     expect(screen.getByText('No location signal here. Place the pin by hand.')).toBeVisible();
+  });
+
+  test('starts the pin at a cached fix after the timeout', async () => {
+    const { map } = await renderParking({ position: { ...elevatedZone, ageMs: 70_000 } });
+    await pressButton('I parked here');
+
+    await runTimeouts(10_000);
+
+    expect(map.props.camera).toEqual({ center: elevatedZone, zoom: 16 });
   });
 
   test('is cancelled by leaving the tab', async () => {

@@ -5,6 +5,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Skeleton } from '../../components/Skeleton';
+import type { LocationFix } from '../../domain/locationFix';
 import { useLocation } from '../../hooks/useLocation';
 import { usePermission } from '../../hooks/usePermission';
 import type { ParkingScreenProps } from '../../navigation/routes/parkingRoutes';
@@ -28,7 +29,7 @@ export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'
   const { t } = useTranslation();
   const permission = usePermission('location');
   const location = useLocation();
-  const { fix } = location;
+  const { fix, lastKnownFix } = location;
   const riskZones = useRiskZones();
   const { status: spotStatus, spot, loadSpot } = useParkedSpot();
   const [camera, setCamera] = useOverviewCamera(spot, fix);
@@ -36,7 +37,7 @@ export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'
   const [isZoneListOpen, setIsZoneListOpen] = useState(false);
   const { isLocating, parkHere } = useParkHere({
     onSaved: () => navigation.navigate('Checklist'),
-    onTimeout: () => openPin('timeout'),
+    onTimeout: () => openPin('timeout', lastKnownFix),
   });
   const hasZones = riskZones.zones.length > 0;
   const status = getParkingStatus(permission.status, location, riskZones);
@@ -51,21 +52,12 @@ export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'
   const openZoneList = (): void => setIsZoneListOpen(true);
   const openSpot = (): void => navigation.navigate('ParkedSpot');
 
-  function openPin(reason: 'manual' | 'timeout'): void {
-    navigation.navigate('PinSpot', {
-      reason,
-      camera: getPinCamera(restingCameraRef.current ?? camera),
-    });
+  function openPin(reason: 'manual' | 'timeout', startFix: LocationFix | null = null): void {
+    const pinCamera = startFix
+      ? getCloseUpCamera(startFix)
+      : getPinCamera(restingCameraRef.current ?? camera);
+    navigation.navigate('PinSpot', { reason, camera: pinCamera });
   }
-
-  const allowButton = status === 'undetermined' && (
-    <Button
-      isSmall
-      variant="tonal"
-      label={t('parking.actions.checkHere')}
-      onPress={permission.requestPermission}
-    />
-  );
 
   return (
     <MapLayout
@@ -114,7 +106,10 @@ export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'
       {spot ? (
         <SpotSummary spot={spot} fix={fix} onPress={openSpot} />
       ) : (
-        <StatusRow status={spotStatus === 'failed' ? 'loadFailed' : status} action={allowButton} />
+        <StatusRow
+          status={spotStatus === 'failed' ? 'loadFailed' : status}
+          onPress={status === 'undetermined' ? permission.requestPermission : undefined}
+        />
       )}
       <ZoneListSheet
         isOpen={isZoneListOpen}

@@ -22,6 +22,10 @@ function storePhoto(page: Page) {
   return page.addInitScript(`localStorage.setItem('preview-photo:row.jpg', '${dataUrl}')`);
 }
 
+function getZoneListButton({ page, t }: SceneContext) {
+  return page.getByRole('button', { name: t('parking.zones.title'), exact: true });
+}
+
 function createScene({ name, position = highZone, permission, spot, open }: ParkingScene): Scene {
   const parkedAt = new Date(Date.now() - PARKED_DURATION_MS).toISOString();
   return {
@@ -37,7 +41,7 @@ function createScene({ name, position = highZone, permission, spot, open }: Park
         { position, permission: permission ?? ('granted' as const) },
       );
       await context.press('tab', context.t('common.tabs.Parking'));
-      await context.page.getByRole('button', { name: context.t('parking.zones.title') }).waitFor();
+      await getZoneListButton(context).waitFor();
       await open?.(context);
     },
   };
@@ -51,9 +55,9 @@ function openSpot({ press, t }: SceneContext) {
   return press('button', t('parking.map.carMarker'));
 }
 
-async function openZone({ press, t }: SceneContext, name: string) {
-  await press('button', t('parking.zones.title'));
-  await press('button', name);
+async function openZone(context: SceneContext, name: string) {
+  await getZoneListButton(context).click();
+  await context.page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
 const spotWithPhoto = { photoFileName: 'row.jpg', checklistDone: Array(5).fill(true) };
@@ -80,13 +84,13 @@ const parkingScenes: ParkingScene[] = [
       await context.press('button', context.t('parking.actions.clearSpot'));
     },
   },
-  { name: 'zone-list', open: ({ press, t }) => press('button', t('parking.zones.title')) },
+  { name: 'zone-list', open: context => getZoneListButton(context).click() },
   { name: 'zone-high', open: context => openZone(context, 'International Premium Outlets') },
   { name: 'zone-elevated', open: context => openZone(context, 'Pointe Orlando') },
   { name: 'pin', open: ({ press, t }) => press('button', t('parking.actions.pinByHand')) },
   {
     name: 'pin-timeout',
-    position: null,
+    position: { ...highZone, ageMs: 70_000 },
     open: async context => {
       await parkHere(context);
       await context.page.getByText(context.t('parking.pin.timeout')).waitFor();

@@ -5,6 +5,7 @@ import Replace from 'lucide-react-native/icons/replace';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { ConfirmationSheet } from '../../../components/sheet/ConfirmationSheet';
@@ -45,11 +46,13 @@ export function ParkingActions({
       {spot ? (
         <ButtonRow>
           <Button
+            style={styles.button}
             label={t('parking.actions.walkBack')}
             icon={Footprints}
             onPress={() => walkBack(spot)}
           />
           <Button
+            style={styles.button}
             label={saveAction.label}
             variant="outlined"
             isLoading={isLocating}
@@ -58,8 +61,9 @@ export function ParkingActions({
         </ButtonRow>
       ) : (
         <ButtonRow>
-          <Button {...saveAction} isLoading={isLocating} />
+          <Button style={styles.button} {...saveAction} isLoading={isLocating} />
           <Button
+            style={styles.button}
             label={isDenied ? t('common.openSettings') : t('parking.actions.pinByHand')}
             variant="outlined"
             onPress={isDenied ? openSettings : onPinByHand}
@@ -79,3 +83,8 @@ export function ParkingActions({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Narrow padding keeps both buttons on one line on a small phone, where the map needs the height.
+  button: { paddingHorizontal: 12 },
+});

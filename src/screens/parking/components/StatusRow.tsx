@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -6,8 +7,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../theme/tokens';
 import { RISK_APPEARANCE } from './RiskBadge';
 
@@ -25,22 +28,32 @@ export type ParkingStatus = keyof typeof APPEARANCE_BY_STATUS;
 
 export interface StatusRowProps {
   status: ParkingStatus;
-  action?: ReactNode;
+  onPress?: () => void;
 }
 
 /** What is known about the place where the user is now. */
-export function StatusRow({ status, action }: StatusRowProps): ReactNode {
+export function StatusRow({ status, onPress }: StatusRowProps): ReactNode {
   const { t } = useTranslation();
-  return (
-    <View style={styles.row}>
+  const content = (
+    <>
       <IconTile {...APPEARANCE_BY_STATUS[status]} size={48} />
-      <View accessible aria-live="polite" style={styles.texts}>
+      <View aria-live="polite" style={styles.texts}>
         <Text variant="titleMedium">{t(`parking.status.${status}.title`)}</Text>
         <Text variant="bodySmall" color="textSecondary">
           {t(`parking.status.${status}.message`)}
         </Text>
       </View>
-      {action}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable style={styles.row} onPress={onPress}>
+      {content}
+      <Icon icon={ChevronRight} color="textSecondary" size={18} />
+    </Touchable>
+  ) : (
+    <View accessible style={styles.row}>
+      {content}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import type { LocationFix } from '../../../domain/locationFix';
 import type { RiskZone } from '../../../domain/riskZones';
 import { useDistanceFormat } from '../hooks/useDistanceFormat';
 import { useRiskZones } from '../hooks/useRiskZones';
-import { getLabelPosition, sortZonesByDistance } from '../map/selectLabeledZones';
+import { getLabelPosition, sortZonesByDistance } from '../map/zoneLabels';
 import { RISK_APPEARANCE } from './RiskBadge';
 
 interface ZoneListProps {

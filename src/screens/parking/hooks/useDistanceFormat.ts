@@ -8,7 +8,7 @@ import { formatDistance } from '../parkingFormats';
 
 export interface DistanceFormat {
   formatLength: (distanceM: number) => string;
-  /** Marks the distance as an estimate when `fix` is imprecise. */
+  /** Gives a bound within the accuracy of `fix`, and an estimate when `fix` is imprecise. */
   formatDistanceFrom: (fix: LocationFix, destination: Coordinates) => string;
 }
 
@@ -22,8 +22,11 @@ export function useDistanceFormat(): DistanceFormat {
   return {
     formatLength,
     formatDistanceFrom: (fix, destination) => {
-      const text = formatLength(getDistanceMeters(fix, destination));
-      return isImprecise(fix.accuracyM) ? `~${text}` : text;
+      const distanceM = getDistanceMeters(fix, destination);
+      if (distanceM < fix.accuracyM) {
+        return `<${formatLength(fix.accuracyM)}`;
+      }
+      return isImprecise(fix.accuracyM) ? `~${formatLength(distanceM)}` : formatLength(distanceM);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useFreshFix } from '../../../hooks/useLocation';
 import { usePermission } from '../../../hooks/usePermission';
 import { useSaveSpot } from './useSaveSpot';
@@ -10,7 +10,7 @@ export interface ParkHereCallbacks {
 }
 
 /** Saves a fresh fix as the spot, asking for the permission first. Leaving the screen cancels it. */
-export function useParkHere({ onSaved, onTimeout }: ParkHereCallbacks): {
+export function useParkHere(callbacks: ParkHereCallbacks): {
   isLocating: boolean;
   parkHere: () => Promise<void>;
 } {
@@ -20,15 +20,22 @@ export function useParkHere({ onSaved, onTimeout }: ParkHereCallbacks): {
   const [isLocating, setIsLocating] = useState(false);
   const attemptRef = useRef<AbortController | null>(null);
 
+  // The wait outlasts several renders, and must end with the latest zones and callbacks.
+  const latestRef = useRef({ saveSpot, ...callbacks });
+  useEffect(() => {
+    latestRef.current = { saveSpot, ...callbacks };
+  });
+
   useFocusEffect(useCallback(() => () => attemptRef.current?.abort(), []));
 
   async function saveFreshFix(signal: AbortSignal): Promise<void> {
     const fix = await getFreshFix(signal);
+    const latest = latestRef.current;
     if (fix) {
-      saveSpot(fix, fix.accuracyM);
-      onSaved();
+      latest.saveSpot(fix, fix.accuracyM);
+      latest.onSaved();
     } else if (!signal.aborted) {
-      onTimeout();
+      latest.onTimeout();
     }
   }
 

@@ -7,6 +7,7 @@ import type { MapViewProps } from '../../../platform/map/map';
 import { radii, shadows, spacing } from '../../../theme/tokens';
 import { createUseStyles } from '../../../theme/useTheme';
 import { DrawerHandle, type DrawerHandleProps } from './DrawerHandle';
+import { StatusBarFade } from './StatusBarFade';
 
 const MIN_MAP_HEIGHT = 72;
 const TYPICAL_DRAWER_HEIGHT = 240;
@@ -46,6 +47,7 @@ export function MapLayout({
   return (
     <View style={styles.screen}>
       {renderMap({ top: headerHeight, bottom: drawerHeight })}
+      <StatusBarFade height={safeAreaTop + spacing.xl} />
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <View
           style={[styles.header, { paddingTop: safeAreaTop + spacing.md }]}

@@ -9,8 +9,8 @@ import type { MapCamera, MapCircle, MapMarker, MapViewProps } from '../../../pla
 import { useTheme } from '../../../theme/useTheme';
 import { useRiskZones } from '../hooks/useRiskZones';
 import { CAR_PIN_ANCHOR, CarPin, UserDot, ZoneLabel } from './MapSymbols';
-import { getLabelPosition, selectLabeledZones } from './selectLabeledZones';
 import { useMapPalette } from './useMapPalette';
+import { placeZoneLabels } from './zoneLabels';
 import { addOpacity, getZoneStyle } from './zoneStyles';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -76,11 +76,10 @@ export function RiskMap({
     [hasLabelText, theme, t],
   );
 
-  const positions = [user, spot].filter(position => position !== null);
-  const labeledZones = onZonePress ? selectLabeledZones(zones, restingCamera, positions) : [];
-  const markers = labeledZones.map((zone): MapMarker => ({
+  const labels = onZonePress ? placeZoneLabels(zones, restingCamera, { user, spot }) : [];
+  const markers = labels.map(({ zone, position }): MapMarker => ({
     id: `zone/${zone.id}`,
-    position: getLabelPosition(zone),
+    position,
     anchor: CENTER_ANCHOR,
     content: symbols[zone.level],
     accessibilityLabel: `${zone.name}, ${t(`parking.badge.${zone.level}`)}`,
@@ -106,7 +105,8 @@ export function RiskMap({
     });
   }
 
-  const circles = positions
+  const circles = [user, spot]
+    .filter(position => position !== null)
     .filter(position => isImprecise(position.accuracyM))
     .map((position): MapCircle => ({
       id: position === spot ? 'spotAccuracy' : 'userAccuracy',

@@ -1,0 +1,68 @@
+import type { Coordinates } from '../../../domain/geometry';
+import { createPolygonPredicate, getDistanceMeters } from '../../../domain/geometry';
+import type { RiskZone } from '../../../domain/riskZones';
+import type { MapCamera } from '../../../platform/map/map';
+import { getMetersPerPoint } from './mapCameras';
+
+/** Each label is a native view, so a long zone list cannot have one for every zone. */
+const MAX_LABEL_COUNT = 12;
+/** The least distance between the centres of two markers, in points. */
+const MIN_MARKER_SPACING = 48;
+/** Where a label is tried, in points north of its zone's label point. */
+const LABEL_OFFSETS = [0, 56, -56];
+/** How far north of the spot the head of its pin is drawn, in points. */
+const PIN_HEAD_OFFSET = 36;
+const METERS_PER_DEGREE_OF_LATITUDE = 111_195;
+
+export interface PlacedLabel {
+  zone: RiskZone;
+  position: Coordinates;
+}
+
+export function getLabelPosition({ labelPoint: [lat, lng] }: RiskZone): Coordinates {
+  return { lat, lng };
+}
+
+/** Returns `zones` from the nearest to `origin` to the farthest. */
+export function sortZonesByDistance(zones: readonly RiskZone[], origin: Coordinates): RiskZone[] {
+  return zones
+    .map(zone => ({ zone, distanceM: getDistanceMeters(origin, getLabelPosition(zone)) }))
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .map(({ zone }) => zone);
+}
+
+/** Places labels in the zones near the camera, clear of each other, the user and the spot. */
+export function placeZoneLabels(
+  zones: readonly RiskZone[],
+  camera: MapCamera,
+  { user, spot }: Record<'user' | 'spot', Coordinates | null>,
+): PlacedLabel[] {
+  const metersPerPoint = getMetersPerPoint(camera);
+  const moveNorth = ({ lat, lng }: Coordinates, points: number): Coordinates => ({
+    lat: lat + (points * metersPerPoint) / METERS_PER_DEGREE_OF_LATITUDE,
+    lng,
+  });
+  const takenPositions = [user, spot, spot && moveNorth(spot, PIN_HEAD_OFFSET)].filter(
+    position => position !== null,
+  );
+  const isClear = (position: Coordinates): boolean =>
+    takenPositions.every(
+      taken => getDistanceMeters(taken, position) >= MIN_MARKER_SPACING * metersPerPoint,
+    );
+
+  const nearestZones = sortZonesByDistance(zones, camera.center).slice(0, MAX_LABEL_COUNT);
+  const zonesByPriority = (['high', 'elevated'] as const).flatMap(level =>
+    nearestZones.filter(zone => zone.level === level),
+  );
+  const labels: PlacedLabel[] = [];
+  for (const zone of zonesByPriority) {
+    const position = LABEL_OFFSETS.map(offset => moveNorth(getLabelPosition(zone), offset))
+      .filter(isClear)
+      .find(createPolygonPredicate(zone.polygon, zone.holes));
+    if (position) {
+      labels.push({ zone, position });
+      takenPositions.push(position);
+    }
+  }
+  return labels;
+}
