@@ -28,7 +28,11 @@ export function LargeAmount({
   return (
     // A covered screen reports a width of 0.
     <View style={styles.row} onLayout={event => setWidth(event.nativeEvent.layout.width || width)}>
-      <Amount variant="display" color={color} style={[styles.amount, fontStyle]}>
+      <Amount
+        maxFontSizeMultiplier={1}
+        variant="display"
+        color={color}
+        style={[styles.amount, fontStyle]}>
         {text}
       </Amount>
       {trailing}

@@ -55,9 +55,11 @@ export function ConverterCard({
     <Card style={styles.card}>
       <View style={sectionStyle}>
         <View style={styles.field}>
-          <Text variant="bodySmall" color="textSecondary">
-            {t('prices.entry.priceLabel')}
-          </Text>
+          {!isShortScreen && (
+            <Text variant="bodySmall" color="textSecondary">
+              {t('prices.entry.priceLabel')}
+            </Text>
+          )}
           <KeypadField
             label={t('prices.entry.priceLabel')}
             currency={TAG_CURRENCY}

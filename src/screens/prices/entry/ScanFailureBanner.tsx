@@ -19,6 +19,7 @@ export interface ScanFailureBannerProps {
 /** Says why the price has to be typed, beside the photo that is kept. */
 export function ScanFailureBanner({ failure, photoUri }: ScanFailureBannerProps): ReactNode {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const messages = {
     noPrice: undefined,
     offline: t('prices.entry.offlineMessage'),
@@ -29,8 +30,8 @@ export function ScanFailureBanner({ failure, photoUri }: ScanFailureBannerProps)
     <Banner
       icon={FAILURE_ICONS[failure]}
       title={t(`prices.entry.${failure}`)}
-      message={useIsShortScreen() ? undefined : messages[failure]}
-      action={photoUri && <TagThumbnail uri={photoUri} />}
+      message={isShortScreen ? undefined : messages[failure]}
+      action={photoUri && !isShortScreen && <TagThumbnail uri={photoUri} />}
     />
   );
 }

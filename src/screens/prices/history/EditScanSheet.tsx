@@ -14,6 +14,7 @@ import { PRICE_RULE } from '../../../domain/numberInput';
 import { TAG_CURRENCY } from '../../../domain/pricing';
 import type { ScanRecord } from '../../../domain/scanRecord';
 import { buildScanRecord, isLabelValid } from '../../../domain/scanRecord';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { radii } from '../../../theme/tokens';
 import { LabelField } from '../LabelField';
@@ -98,6 +99,7 @@ function EditScanForm({ scan, draft, onChange, onDone }: EditScanFormProps): Rea
   const { formatMoney, formatNumber } = useFormatters();
   const { describeDiscount, describeSurcharge, formatRate } = usePriceTexts();
   const updateScan = useScanHistory(state => state.updateScan);
+  const isShortScreen = useIsShortScreen();
   const deleteScan = useDeleteScan();
 
   const label = draft.label ?? scan.label;
@@ -133,7 +135,7 @@ function EditScanForm({ scan, draft, onChange, onDone }: EditScanFormProps): Rea
           role="img"
           aria-label={t('prices.tagPhoto')}
           source={{ uri: photos.getUri(scan.imageFileName) }}
-          style={styles.photo}
+          style={[styles.photo, isShortScreen && styles.shortPhoto]}
         />
       )}
       <LabelField
@@ -173,4 +175,5 @@ function EditScanForm({ scan, draft, onChange, onDone }: EditScanFormProps): Rea
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 3 / 2, borderRadius: radii.card },
+  shortPhoto: { aspectRatio: 3.4 },
 });

@@ -3,11 +3,12 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Amount } from '../../../components/Amount';
 import { Divider } from '../../../components/Divider';
 import { IconTile } from '../../../components/IconTile';
-import { ListItem } from '../../../components/ListItem';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { useServices } from '../../../context/SessionContext';
 import { applyDiscounts } from '../../../domain/pricing';
 import type { ScanRecord } from '../../../domain/scanRecord';
@@ -16,6 +17,9 @@ import { radii, spacing } from '../../../theme/tokens';
 import { createUseStyles } from '../../../theme/useTheme';
 import { TagThumbnail } from '../TagThumbnail';
 import { usePriceTexts } from '../usePriceTexts';
+
+/** With less room than this beside the amount, the amount moves to its own line. */
+const MIN_TEXT_WIDTH = 110;
 
 export interface ScanRowProps {
   scan: ScanRecord;
@@ -33,6 +37,7 @@ export const ScanRow = memo(function ScanRowView({
 }: ScanRowProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { photos } = useServices();
   const { formatMoney, formatTime } = useFormatters();
   const { describeDiscount, formatTagPrice } = usePriceTexts();
@@ -44,25 +49,39 @@ export const ScanRow = memo(function ScanRowView({
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Divider />}
-      <ListItem
-        title={scan.label || t('prices.history.untitled')}
-        subtitle={`${formatTagPrice(netPriceUsd)} · ${detail}`}
-        leading={
-          scan.imageFileName ? (
-            <TagThumbnail uri={photos.getUri(scan.imageFileName)} />
-          ) : (
-            <IconTile icon={isDiscounted ? BadgePercent : Tag} tone="neutral" />
-          )
-        }
-        trailing={<Amount>{formatMoney(scan.finalHome, scan.currency)}</Amount>}
-        onPress={() => onPress(scan)}
-      />
+      <Touchable style={styles.content} onPress={() => onPress(scan)}>
+        {scan.imageFileName ? (
+          <TagThumbnail uri={photos.getUri(scan.imageFileName)} />
+        ) : (
+          <IconTile icon={isDiscounted ? BadgePercent : Tag} tone="neutral" />
+        )}
+        <View style={styles.body}>
+          <View style={[styles.texts, { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
+            <Text variant="titleSmall" numberOfLines={2}>
+              {scan.label || t('prices.history.untitled')}
+            </Text>
+            <Text
+              variant="bodySmall"
+              color="textSecondary">{`${formatTagPrice(netPriceUsd)} · ${detail}`}</Text>
+          </View>
+          <Amount>{formatMoney(scan.finalHome, scan.currency)}</Amount>
+        </View>
+      </Touchable>
     </View>
   );
 });
 
 const useStyles = createUseStyles(({ colors }) => ({
   row: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 11 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  texts: { flex: 1, gap: 2 },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
 }));
