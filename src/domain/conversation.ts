@@ -122,3 +122,16 @@ export function getHistory(messages: readonly Message[], question: Question): Tu
     .flatMap(answer => [findQuestion(messages, answer) ?? [], answer].flat())
     .map(({ role, text }) => ({ role, text }));
 }
+
+/** Splits `text` around each literal occurrence of one of `names`, preferring the longest. */
+export function splitByNames(
+  text: string,
+  names: readonly string[],
+): { text: string; isName: boolean }[] {
+  const patterns = names
+    .filter(Boolean)
+    .sort((a, b) => b.length - a.length)
+    .map(name => name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
+  const segments = patterns.length > 0 ? text.split(new RegExp(`(${patterns.join('|')})`)) : [text];
+  return segments.map((segment, index) => ({ text: segment, isName: index % 2 === 1 }));
+}

@@ -20,6 +20,7 @@ export interface LaunchOptions {
   arrangePage?: (page: Page) => Promise<unknown>;
   viewport?: { width: number; height: number };
   locale?: string;
+  timezoneId?: string;
   colorScheme?: 'light' | 'dark';
   deviceScaleFactor?: number;
 }

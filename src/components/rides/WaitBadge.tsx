@@ -38,8 +38,9 @@ export function WaitBadge({ waitMinutes, status = 'operating' }: WaitBadgeProps)
       {hasWait ? (
         <Text variant="numeric" tone={tone} style={styles.minutes}>
           {waitMinutes}
+          <Text style={styles.space}> </Text>
           <Text variant="numeric" tone={tone} style={styles.unit}>
-            {` ${t('waits.minuteUnit')}`}
+            {t('waits.minuteUnit')}
           </Text>
         </Text>
       ) : (
@@ -61,5 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   minutes: { fontSize: 17 },
-  unit: { fontSize: 11, letterSpacing: -0.6 },
+  space: { fontSize: 11, lineHeight: 20 },
+  unit: { fontSize: 12 },
 });

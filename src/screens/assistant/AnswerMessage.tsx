@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
@@ -5,10 +6,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { IconButton } from '../../components/IconButton';
+import { Icon } from '../../components/Icon';
+import { SampleDataBadge } from '../../components/SampleDataBadge';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import type { Answer } from '../../domain/conversation';
-import { isUnfinished } from '../../domain/conversation';
+import { splitByNames } from '../../domain/conversation';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_TOUCH_TARGET, spacing } from '../../theme/tokens';
 import { useParksActions } from '../parks/ParksActions';
@@ -32,7 +35,7 @@ export function AnswerMessage({ storedAnswer, onReport }: AnswerMessageProps): R
   const answer = useAssistantState(({ activeAnswer }) =>
     activeAnswer?.id === storedAnswer.id ? activeAnswer : storedAnswer,
   );
-  const { status, text } = answer;
+  const { status, text, isReported } = answer;
   const [wasDoneOnMount] = useState(status === 'done');
   useAnnouncement(status === 'done' && !wasDoneOnMount ? text : null);
 
@@ -44,59 +47,75 @@ export function AnswerMessage({ storedAnswer, onReport }: AnswerMessageProps): R
   }
   return (
     <AnswerBubble aria-busy={status === 'streaming'}>
-      <AnswerHeader>
-        {answer.responder === 'builtin' && (
-          <Text variant="caption" color="textSecondary">
-            {t('assistant.builtIn')}
-          </Text>
-        )}
-        {answer.waitsAsOf && <WaitStamp asOf={answer.waitsAsOf} />}
-      </AnswerHeader>
-      <Text selectable={status === 'done'}>
-        {text}
-        {status === 'streaming' && (
-          <Text aria-hidden color="primary" style={styles.cursor}>
-            {' ●'}
-          </Text>
-        )}
-      </Text>
+      <View style={styles.header}>
+        <View style={styles.source}>
+          <AnswerHeader>
+            {answer.responder === 'builtin' && (
+              <Text variant="caption" color="textSecondary">
+                {t('assistant.builtIn')}
+              </Text>
+            )}
+            {answer.waitsAsOf && <WaitStamp asOf={answer.waitsAsOf} />}
+          </AnswerHeader>
+        </View>
+        <Touchable
+          aria-label={t(isReported ? 'assistant.report.done' : 'assistant.report.title')}
+          disabled={isReported || status === 'streaming'}
+          style={styles.reportButton}
+          onPress={() => onReport(answer)}>
+          <Icon icon={isReported ? Check : Flag} color="textSecondary" size={16} />
+        </Touchable>
+      </View>
+      <AnswerText answer={answer} />
       <AttractionCardList cards={answer.cards} onOpen={openRide} />
       {answer.areWaitsUnavailable && (
         <Badge icon={ClockAlert} tone="warning" label={t('assistant.waitsUnavailable')} />
       )}
+      {answer.isSample && <SampleDataBadge />}
       {status === 'failed' && <FailureNotice answer={answer} />}
-      <View style={styles.footer}>
-        <View style={styles.credit}>
-          <FeedCredit attribution={answer.attribution} isSample={answer.isSample} />
-        </View>
-        {answer.isReported ? (
-          <Text variant="caption" color="textSecondary" style={styles.reported}>
-            {t('assistant.report.done')}
-          </Text>
-        ) : (
-          <IconButton
-            icon={Flag}
-            variant="plain"
-            label={t('assistant.report.title')}
-            isDisabled={isUnfinished(answer)}
-            onPress={() => onReport(answer)}
-          />
-        )}
-      </View>
+      {answer.attribution && <FeedCredit attribution={answer.attribution} style={styles.credit} />}
     </AnswerBubble>
   );
 }
 
+/** The answer's plain text, with the names of its rides in bold and a cursor while it streams. */
+function AnswerText({ answer: { text, cards, status } }: { answer: Answer }): ReactNode {
+  const segments = splitByNames(
+    text,
+    cards.map(card => card.name),
+  );
+  return (
+    <Text selectable={status === 'done'}>
+      {segments.map((segment, index) =>
+        segment.isName ? (
+          <Text key={index} variant="titleSmall" style={styles.name}>
+            {segment.text}
+          </Text>
+        ) : (
+          segment.text
+        ),
+      )}
+      {status === 'streaming' && (
+        <Text aria-hidden color="primary">
+          {' ●'}
+        </Text>
+      )}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
-  cursor: { fontSize: 13 },
-  footer: {
-    minHeight: MIN_TOUCH_TARGET,
-    flexDirection: 'row',
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  source: { flex: 1 },
+  // The negative margins keep the full touch target without making the header taller.
+  reportButton: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
     alignItems: 'center',
-    marginTop: -spacing.sm,
-    marginRight: -10,
-    marginBottom: -10,
+    justifyContent: 'center',
+    marginVertical: -10,
+    marginRight: -14,
   },
-  credit: { flex: 1 },
-  reported: { paddingHorizontal: 10 },
+  name: { lineHeight: 23 },
+  credit: { marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

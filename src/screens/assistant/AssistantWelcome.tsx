@@ -36,7 +36,6 @@ export function AssistantWelcome(): ReactNode {
         {prompts.map(({ icon, text, hint }) => (
           <Touchable
             key={text}
-            aria-label={text}
             disabled={isDisabled}
             style={[styles.tile, isDisabled && styles.disabled]}
             onPress={() => askQuestion({ text, isQuickPrompt: true })}>

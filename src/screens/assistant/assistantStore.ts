@@ -82,6 +82,7 @@ export function createAssistantStore(session: Session): StoreApi<AssistantState>
     const abortController = new AbortController();
     let answer = pendingAnswer;
     let cancelCode: string | undefined;
+    let remainingCount: number | undefined;
     cancelAnswer = errorCode => {
       cancelCode = errorCode;
       abortController.abort();
@@ -93,7 +94,7 @@ export function createAssistantStore(session: Session): StoreApi<AssistantState>
       answer = applyEvent(answer, event);
       store.setState({ activeAnswer: answer });
       if (event.type === 'start') {
-        saveDailyLimit(event.remainingMessageCount, services.clock.getNow());
+        remainingCount = event.remainingMessageCount;
       }
     }
 
@@ -106,6 +107,10 @@ export function createAssistantStore(session: Session): StoreApi<AssistantState>
       if (hasErrorCode(error, 'daily_limit_reached')) {
         saveExhaustedLimit(error);
       }
+    }
+    // The server may not count a failed answer, in which case `remainingCount` is too low.
+    if (answer.status === 'done' && remainingCount !== undefined) {
+      saveDailyLimit(remainingCount, services.clock.getNow());
     }
     clearTimeout(timer);
     cancelAnswer = null;

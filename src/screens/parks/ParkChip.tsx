@@ -62,7 +62,7 @@ export function ParkChip({ onPress }: { onPress: () => void }): ReactNode {
 const useStyles = createUseStyles(({ colors }) => ({
   chip: {
     minHeight: 48,
-    maxWidth: 220,
+    maxWidth: 232,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,48 +1,34 @@
 import type { ReactNode } from 'react';
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SampleDataBadge } from '../../components/SampleDataBadge';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/SessionContext';
 import type { Attribution } from '../../domain/waits';
-import { MIN_TOUCH_TARGET, spacing } from '../../theme/tokens';
+import { MIN_TOUCH_TARGET } from '../../theme/tokens';
 
 export interface FeedCreditProps {
-  attribution: Attribution | null;
-  isSample?: boolean;
+  attribution: Attribution;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The wait feed's linked credit, which its terms require wherever its waits appear. */
-export const FeedCredit = memo(function FeedCreditView({
-  attribution,
-  isSample = false,
-}: FeedCreditProps): ReactNode {
+export function FeedCredit({ attribution, style }: FeedCreditProps): ReactNode {
   const { device } = useServices();
   return (
-    <View style={styles.row}>
-      {isSample && (
-        <View>
-          <SampleDataBadge />
-        </View>
-      )}
-      {attribution && (
-        <Touchable
-          role="link"
-          style={styles.link}
-          // A phone without a browser cannot open the link; the credit is still shown.
-          onPress={() => device.openUrl(attribution.url).catch(() => undefined)}>
-          <Text variant="caption" color="textSecondary" style={styles.label}>
-            {attribution.text}
-          </Text>
-        </Touchable>
-      )}
-    </View>
+    <Touchable
+      role="link"
+      style={[styles.link, style]}
+      // A phone without a browser cannot open the link; the credit is still shown.
+      onPress={() => device.openUrl(attribution.url).catch(() => undefined)}>
+      <Text variant="caption" color="textSecondary" style={styles.label}>
+        {attribution.text}
+      </Text>
+    </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  link: { minHeight: MIN_TOUCH_TARGET, flexShrink: 1, justifyContent: 'center' },
+  link: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
   label: { textDecorationLine: 'underline' },
 });

@@ -35,7 +35,8 @@ export function RideWaits({ parkId, attractionId, isShow, children }: RideWaitsP
       };
     }
     const { status, waitMinutes, showTimes } = wait;
-    const caption = t('waits.asOf', { time: formatParkTime(new Date(parkWaits.asOf)) });
+    const stamp = t('waits.asOf', { time: formatParkTime(new Date(parkWaits.asOf)) });
+    const caption = parkWaits.isSample ? `${stamp}\n${t('common.sampleData')}` : stamp;
     if (showTimes.length > 0) {
       const value = showTimes.map(time => formatParkTime(new Date(time))).join(' · ');
       return { label: t('waits.ride.showTimes'), value, caption };
@@ -70,9 +71,7 @@ export function RideWaits({ parkId, attractionId, isShow, children }: RideWaitsP
         />
       )}
       {children}
-      {wait && parkWaits && (
-        <FeedCredit attribution={parkWaits.attribution} isSample={parkWaits.isSample} />
-      )}
+      {parkWaits?.attribution && <FeedCredit attribution={parkWaits.attribution} />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import type { Attraction } from '../../domain/attractions';
 import type { BoardRow, BoardSection, WaitFilter } from '../../domain/waitBoard';
 import { getBoardSections, summarizeBoard } from '../../domain/waitBoard';
 import type { ParkWaits } from '../../domain/waits';
+import { useBottomInsets } from '../../hooks/useBottomInsets';
 import { useParty } from '../../hooks/useParty';
 import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -44,6 +45,7 @@ export function WaitBoard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const party = useParty();
+  const { tabBar: tabBarInset } = useBottomInsets();
   const rows = useMemo(
     () => waits.map(wait => ({ ...wait, attraction: attractionsById.get(wait.attractionId) })),
     [attractionsById, waits],
@@ -63,7 +65,9 @@ export function WaitBoard({
       sections={sections}
       keyExtractor={getRowKey}
       stickySectionHeadersEnabled={false}
-      contentContainerStyle={styles.content}
+      // The list extends into the screen's bottom padding, so that it scrolls under the tab bar.
+      style={{ marginBottom: -tabBarInset }}
+      contentContainerStyle={[styles.content, { paddingBottom: tabBarInset }]}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
@@ -94,7 +98,7 @@ export function WaitBoard({
           />
         </NoticeCard>
       }
-      ListFooterComponent={<FeedCredit attribution={attribution} />}
+      ListFooterComponent={attribution && <FeedCredit attribution={attribution} />}
       ListFooterComponentStyle={styles.footer}
       renderSectionHeader={({ section }) =>
         section.name === 'open' && filter === 'all' ? null : <SectionHeader section={section} />

@@ -147,7 +147,7 @@ export const scenes: Scene[] = [
         ['And the shortest wait after that?', { status: 'failed', errorCode: 'timeout' }],
       ]),
     },
-    open: ({ page }) => page.context().setOffline(true),
+    open: ({ page }) => page.evaluate('orlioPreview.onlineState.setValue(false)'),
   },
   {
     name: 'assistant-cut-off',
