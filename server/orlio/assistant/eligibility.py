@@ -9,13 +9,14 @@ from orlio.assistant.parsing.question import Question
 from orlio.catalog.models import CENTIMETRES_PER_INCH, Attraction
 from orlio.catalog.service import list_statures
 
+MIN_TEEN_AGE = 13
 ADULT_AGE = 18
 
 # The age that a word stands for when neither the question nor the party gives one.
 _AGE_RANGE_BY_CUE = {
     Cue.BABY: range(0, 3),
     Cue.TODDLER: range(2, 5),
-    Cue.TEEN: range(13, ADULT_AGE),
+    Cue.TEEN: range(MIN_TEEN_AGE, ADULT_AGE),
 }
 
 

@@ -82,12 +82,12 @@ class Facts:
 def select_park(question: Question, current_park_id: ParkId | None) -> ParkId | None:
     """Return the park that the question is about, which need not be the current one."""
     subjects = question.subjects
-    venues = [*subjects.attractions, subjects.retired_attraction, subjects.restaurant]
+    venues = [*subjects.attractions, subjects.retired_attraction, *subjects.restaurants]
     venue_park_id = next((venue.park_id for venue in venues if venue), None)
     if question.intent in _INTENTS_ABOUT_NAMED_ATTRACTION and venue_park_id:
         return venue_park_id
-    if question.intent is Intent.DINING and subjects.restaurant:
-        return subjects.restaurant.park_id
+    if question.intent is Intent.DINING and subjects.restaurants:
+        return subjects.restaurants[0].park_id
     return subjects.park_id or current_park_id or venue_park_id
 
 

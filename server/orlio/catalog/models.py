@@ -122,6 +122,8 @@ class Attraction(CatalogRecord):
     max_height_inches: int | None = None
     allows_taller_companion: bool = False
     """Riders above `max_height_inches` may accompany a child."""
+    requires_locker: bool = False
+    """Known to allow no bags on board."""
     is_transport: bool = False
     """Mainly a way to get somewhere else."""
     duration_minutes: float | None = None

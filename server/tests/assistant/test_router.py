@@ -51,7 +51,8 @@ async def test_japanese_question_about_a_4_year_old_gets_a_stamped_japanese_repl
     reply = await ask("４歳の子が乗れるアトラクションは？", language="ja")
 
     assert reply.text == (
-        "4歳のお子さまには、まずDumbo the Flying Elephantがおすすめです。待ち時間は15分です（14:05時点）。"
+        "4歳のお子さまには、まずDumbo the Flying Elephantがおすすめです。"
+        "待ち時間は15分です（14:05時点）。"
     )
     assert reply.start["waitsAsOf"] == "2027-01-12T19:05:00Z"
 

@@ -4,10 +4,9 @@ from orlio.assistant.builtin.answer import Answer
 from orlio.assistant.builtin.attractions import add_other_park
 from orlio.assistant.builtin.ranking import estimate_walk_minutes, get_origin
 from orlio.assistant.facts import Facts
-from orlio.assistant.parsing.cues import Cue
-from orlio.assistant.parsing.intents import FOOD_BY_CUE
+from orlio.assistant.parsing.cues import FOOD_BY_CUE, Cue
 from orlio.catalog.models import Food, Restaurant, Service
-from orlio.catalog.service import list_restaurants
+from orlio.catalog.service import get_park, list_restaurants
 
 MAX_RESTAURANTS = 3
 
@@ -25,6 +24,8 @@ def _describe_restaurant(answer: Answer, restaurant: Restaurant) -> str:
 
 
 def _list_asked_foods(facts: Facts) -> set[Food]:
+    if facts.question.has_cue(Cue.ALLERGY, Cue.DIET):
+        return set()  # A stall for one dish has no alternatives and no chef to ask.
     foods = {food for cue, food in FOOD_BY_CUE.items() if facts.question.has_cue(cue)}
     return foods | {_SIMILAR_FOOD[food] for food in foods if food in _SIMILAR_FOOD}
 
@@ -38,6 +39,8 @@ def _get_preferred_service(facts: Facts) -> Service:
     has_cue = facts.question.has_cue
     if has_cue(Cue.TABLE_SERVICE, Cue.GENTLE) and not has_cue(Cue.QUICK_SERVICE):
         return "table_service"
+    if has_cue(Cue.ALLERGY, Cue.DIET):
+        return "quick_service"
     if has_cue(Cue.DRINKS):
         return "bar"
     return "snack" if has_cue(Cue.SNACK, Cue.SWEET, Cue.ICE_CREAM) else "quick_service"
@@ -82,23 +85,22 @@ def _choose_restaurants(answer: Answer, facts: Facts) -> list[Restaurant]:
         matches = [row for row in restaurants if not foods or foods.intersection(row.foods)]
     if not matches:
         answer.add_sentence("no_matching_restaurant", park=facts.park.name)
-    return (matches or restaurants)[:MAX_RESTAURANTS]
+    restaurants = matches or restaurants
+    return [row for row in restaurants if row.service == restaurants[0].service][:MAX_RESTAURANTS]
 
 
 def answer_dining(answer: Answer, facts: Facts) -> None:
     has_cue = facts.question.has_cue
-    if has_cue(Cue.ALLERGY):
-        answer.add_notice("allergy")
-    elif has_cue(Cue.DIET):
+    if has_cue(Cue.DIET):
         answer.add_sentence("diet")
     if facts.is_park_closed:
         answer.add_park_closure(facts)
     answer.start_paragraph()
 
-    if named := facts.question.subjects.restaurant:
-        restaurants = [named]
-        description = _describe_restaurant(answer, named)
-        answer.add_sentence("in_park", name=description, park=facts.park.name)
+    if restaurants := list(facts.question.subjects.restaurants[:MAX_RESTAURANTS]):
+        for restaurant in restaurants:
+            description = _describe_restaurant(answer, restaurant)
+            answer.add_sentence("in_park", name=description, park=get_park(restaurant.park_id).name)
         answer.add_sentence("no_menus")
     else:
         restaurants = _choose_restaurants(answer, facts)

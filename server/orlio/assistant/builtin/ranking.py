@@ -26,9 +26,14 @@ def is_gentle(attraction: Attraction) -> bool:
     return attraction.intensity == "gentle" and "scary" not in attraction.cautions
 
 
+def _suits_timid_rider(attraction: Attraction) -> bool:
+    has_dark_or_noise = not {"dark", "loud"}.isdisjoint(attraction.cautions)
+    return is_gentle(attraction) and not has_dark_or_noise and attraction.category != "dark_ride"
+
+
 _FILTER_BY_CUE: dict[Cue, Callable[[Attraction], bool]] = {
     Cue.GENTLE: is_gentle,
-    Cue.SCARY: is_gentle,
+    Cue.SCARY: _suits_timid_rider,
     Cue.COASTER: lambda attraction: attraction.category == "coaster",
     Cue.THRILL: lambda attraction: attraction.intensity != "gentle",
 }

@@ -12,11 +12,15 @@ from orlio.assistant.builtin.ranking import (
 from orlio.assistant.eligibility import Eligibility
 from orlio.assistant.facts import AttractionState, Facts
 from orlio.assistant.parsing.cues import Cue
+from orlio.catalog.models import convert_limit_to_cm
 from orlio.catalog.service import find_attraction
+from orlio.waits.schemas import WaitStatus
 
 MAX_RECOMMENDATIONS = 3
 MAX_MEASURE_FIRST = 2
 NOTABLE_WAIT_DIFFERENCE_MINUTES = 10
+
+_NOT_RUNNING_STATUSES = (WaitStatus.DOWN, WaitStatus.CLOSED, WaitStatus.REFURBISHMENT)
 
 
 def list_offers(facts: Facts) -> list[AttractionState]:
@@ -66,6 +70,26 @@ def answer_shortest_waits(answer: Answer, facts: Facts) -> None:
     add_recommendations(answer, facts, key, offers)
 
 
+def answer_unnamed_ride_wait(answer: Answer, facts: Facts) -> None:
+    """List the rides that are not running or, asked about an unknown ride, the shortest waits."""
+    if facts.question.has_cue(Cue.WAIT) or not facts.has_current_waits:
+        if facts.question.has_cue(Cue.WAIT):
+            answer.add_sentence("unknown_ride")
+            answer.start_paragraph()
+        answer_shortest_waits(answer, facts)
+        return
+    answer.add_wait_availability(facts)
+    names = [
+        state.attraction.name
+        for state in facts.states.values()
+        if state.attraction.kind == "ride" and state.status in _NOT_RUNNING_STATUSES
+    ]
+    if names:
+        answer.add_sentence("rides_not_running", rides=answer.translator.format_list(names))
+    else:
+        answer.add_sentence("no_rides_closed")
+
+
 def _add_next_stop(answer: Answer, facts: Facts) -> bool:
     """Name the first stop of today's plan that is possible, and return whether there is one."""
     for stop in facts.request.remaining_stops:
@@ -95,15 +119,29 @@ def _add_next_stop(answer: Answer, facts: Facts) -> bool:
     return False
 
 
+def _list_named_choices(facts: Facts) -> list[AttractionState]:
+    """Return the possible rides of a question such as "Tron or Space Mountain first?"."""
+    if facts.question.is_moving_on or facts.question.has_cue(Cue.FINISHED):
+        return []
+    return [
+        row
+        for row in facts.named_states
+        if row.is_available and row.eligibility is Eligibility.CAN_RIDE
+    ]
+
+
 def answer_next_ride(answer: Answer, facts: Facts) -> None:
     answer.add_wait_availability(facts)
+    choices = _list_named_choices(facts)
     has_own_preference = facts.question.has_cue(
         Cue.ALTERNATIVE, Cue.THRILL, Cue.COASTER, Cue.GENTLE
     )
-    if not (facts.is_park_closed or has_own_preference) and _add_next_stop(answer, facts):
+    if not (facts.is_park_closed or choices or has_own_preference) and _add_next_stop(
+        answer, facts
+    ):
         return
     key = "good_start" if facts.is_park_closed else "next_ride"
-    add_recommendations(answer, facts, key, sort_by_value(facts, list_offers(facts)))
+    add_recommendations(answer, facts, key, sort_by_value(facts, choices or list_offers(facts)))
 
 
 def _add_measure_first(answer: Answer, states: Sequence[AttractionState]) -> None:
@@ -112,7 +150,8 @@ def _add_measure_first(answer: Answer, states: Sequence[AttractionState]) -> Non
         translator.translate(
             "ride_with_height",
             ride=state.attraction.name,
-            height=translator.format_min_height(inches),
+            cm=convert_limit_to_cm(inches),
+            inches=inches,
         )
         for state in states
         if state.eligibility is Eligibility.MEASURE_FIRST
@@ -128,6 +167,9 @@ def answer_rides_for_riders(answer: Answer, facts: Facts) -> None:
     is_about_waits = question.has_cue(Cue.WAIT, Cue.UNCROWDED)
     sort_states = sort_by_wait if is_about_waits else sort_by_value
     offers = sort_states(facts, list_offers(facts))
+    if question.has_cue(Cue.HEIGHT) and not question.measurements.heights_cm:
+        answer.add_sentence("name_ride_for_height")
+        answer.start_paragraph()
     shortest_rider = facts.riders[0] if facts.riders else None
     if shortest_rider is None or (shortest_rider.age is None and shortest_rider.height_cm is None):
         no_minimum = [state for state in offers if state.attraction.min_height_inches == 0]

@@ -12,12 +12,13 @@ from orlio.assistant.builtin.recommendations import (
     answer_next_ride,
     answer_rides_for_riders,
     answer_shortest_waits,
+    answer_unnamed_ride_wait,
 )
 from orlio.assistant.builtin.schedule import answer_park_hours, answer_show_times
 from orlio.assistant.builtin.translator import Translator, load_templates
 from orlio.assistant.builtin.weather import answer_weather
 from orlio.assistant.facts import Facts
-from orlio.assistant.parsing.cues import Cue
+from orlio.assistant.parsing.cues import FUNCTION_CUES, Cue
 from orlio.assistant.parsing.question import Question, parse_question
 from orlio.assistant.parsing.scanner import LANGUAGES
 from orlio.assistant.schemas import Intent, Language
@@ -25,7 +26,7 @@ from orlio.catalog.tips import load_tips
 
 _ANSWER_BY_INTENT = {
     Intent.SHORTEST_WAITS: answer_shortest_waits,
-    Intent.RIDE_WAIT: answer_shortest_waits,
+    Intent.RIDE_WAIT: answer_unnamed_ride_wait,
     Intent.NEXT_RIDE: answer_next_ride,
     Intent.RIDES_FOR_AGE: answer_rides_for_riders,
     Intent.HEIGHT_REQUIREMENT: answer_rides_for_riders,
@@ -44,7 +45,9 @@ _NAMED_ANSWER_BY_INTENT = {
 
 
 def _answer_out_of_scope(answer: Answer, question: Question) -> None:
-    is_small_talk = question.cues <= {Cue.THANKS, Cue.GREETING, Cue.NEUTRAL, Cue.REFERENCE}
+    is_small_talk = (
+        question.cues <= {*FUNCTION_CUES, Cue.GREETING} and not question.unknown_word_count
+    )
     if is_small_talk and question.has_cue(Cue.THANKS):
         answer.add_sentence("thanks")
         return
@@ -56,14 +59,15 @@ def _answer_out_of_scope(answer: Answer, question: Question) -> None:
 
 def _answer_without_park(answer: Answer, question: Question) -> None:
     add_tips(answer, list_topics(question), park=None)
-    if question.has_cue(Cue.ALLERGY):
-        answer.add_notice("allergy")
     answer.add_sentence("choose_park")
 
 
 def compose_answer(question: Question, language: Language, facts: Facts | None) -> Answer:
     """Answer from templates. `facts` is None when neither the request nor the text has a park."""
     answer = Answer(Translator(language))
+    if question.has_cue(Cue.ALLERGY) and not question.has_cue(Cue.FIRST_AID):
+        answer.add_notice("allergy")
+        answer.start_paragraph()
     retired_attraction = question.subjects.retired_attraction
     if question.intent is Intent.OUT_OF_SCOPE:
         _answer_out_of_scope(answer, question)

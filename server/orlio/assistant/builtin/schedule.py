@@ -39,6 +39,8 @@ def answer_park_hours(answer: Answer, facts: Facts) -> None:
         answer.add_sentence("hours_closed", **values)
     if facts.is_park_closed and asked_date == facts.now.date():
         answer.add_park_closure(facts)
+    if facts.question.has_cue(Cue.EVENT):
+        answer.add_sentence("evening_events")
     if facts.question.has_cue(Cue.EARLY_ENTRY):
         answer.add_text(get_tip(Topic.EARLY_ENTRY, facts.park, answer.translator.language))
 
@@ -67,6 +69,8 @@ def _list_asked_shows(facts: Facts) -> list[AttractionState]:
     categories = {cue.value for cue in (Cue.FIREWORKS, Cue.PARADE, Cue.MEET) if has_cue(cue)}
     if not categories:
         shows = [row for row in facts.states.values() if row.attraction.kind == "show"]
+        lands = facts.question.subjects.land_names
+        shows = [row for row in shows if row.attraction.land in lands] or shows
     else:
         shows = [row for row in facts.states.values() if row.attraction.category in categories]
     scheduled = sorted((row for row in shows if row.show_times), key=lambda row: row.show_times)
@@ -75,7 +79,7 @@ def _list_asked_shows(facts: Facts) -> list[AttractionState]:
 
 def answer_show_times(answer: Answer, facts: Facts) -> None:
     named_states = facts.named_states
-    if facts.question.has_cue(Cue.FIREWORKS, Cue.PARADE):
+    if facts.question.has_cue(Cue.FIREWORKS, Cue.PARADE, Cue.SHOW):
         named_states = [state for state in named_states if state.attraction.kind == "show"]
     states = (named_states or _list_asked_shows(facts))[:MAX_SHOWS]
     if not states:

@@ -1,6 +1,7 @@
 """Fills the templates in `messages/`, and formats their values for one language."""
 
 import math
+import re
 import tomllib
 from collections.abc import Iterable
 from dataclasses import dataclass
@@ -11,12 +12,15 @@ from pathlib import Path
 from babel.dates import format_skeleton
 from babel.lists import format_list
 
-from orlio.assistant.eligibility import Rider
+from orlio.assistant.eligibility import MIN_TEEN_AGE, Rider
 from orlio.assistant.schemas import Language
 from orlio.catalog.models import CENTIMETRES_PER_INCH, convert_limit_to_cm
 from orlio.clock import PARK_TIME_ZONE
 
 MESSAGE_DIRECTORY = Path(__file__).parent / "messages"
+
+# A sentence can end with a value such as "Fantasmic!" or "Main Street, U.S.A.".
+_EXTRA_PERIOD_PATTERN = re.compile(r"(?<=[^.][.!])\.(?= |$)")
 
 
 @cache
@@ -33,7 +37,7 @@ class Translator:
     language: Language
 
     def translate(self, key: str, **values: object) -> str:
-        return load_templates(self.language)[key].format(**values)
+        return _EXTRA_PERIOD_PATTERN.sub("", load_templates(self.language)[key].format(**values))
 
     def join_sentences(self, sentences: Iterable[str]) -> str:
         return ("" if self.language == "ja" else " ").join(sentences)
@@ -57,6 +61,8 @@ class Translator:
             return self.translate("rider_unknown")
         if rider.is_adult:
             return self.translate("rider_adult")
+        if rider.age >= MIN_TEEN_AGE:
+            return self.translate("rider_teen", age=rider.age)
         key = {0: "rider_baby", 1: "rider_aged_one"}.get(rider.age, "rider_with_age")
         return self.translate(key, age=rider.age)
 

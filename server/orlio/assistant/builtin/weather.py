@@ -2,7 +2,8 @@
 
 from orlio.assistant.builtin.answer import Answer
 from orlio.assistant.builtin.attractions import MAX_NAMED_ATTRACTIONS, add_other_park
-from orlio.assistant.builtin.ranking import list_rides, sort_by_value
+from orlio.assistant.builtin.logistics import add_tips
+from orlio.assistant.builtin.ranking import apply_preferences, list_rides, sort_by_value
 from orlio.assistant.builtin.recommendations import add_recommendations
 from orlio.assistant.eligibility import Eligibility
 from orlio.assistant.facts import AttractionState, Facts
@@ -21,7 +22,8 @@ def _list_indoor_offers(facts: Facts) -> list[AttractionState]:
     ]
     rides = list_rides(facts, Eligibility.CAN_RIDE)
     states = sort_by_value(facts, rides) + sort_by_value(facts, shows)
-    return [row for row in states if row.attraction.is_indoor and not row.attraction.is_transport]
+    indoor = [row for row in states if row.attraction.is_indoor and not row.attraction.is_transport]
+    return apply_preferences(facts, indoor)
 
 
 def _describe_named_attractions(answer: Answer, facts: Facts) -> None:
@@ -39,6 +41,9 @@ def _describe_named_attractions(answer: Answer, facts: Facts) -> None:
 
 def answer_weather(answer: Answer, facts: Facts) -> None:
     has_cue = facts.question.has_cue
+    if has_cue(Cue.FIRST_AID):
+        add_tips(answer, [Topic.FIRST_AID, Topic.WATER], facts.park)
+        return
     if has_cue(Cue.WEATHER) or (has_cue(Cue.RAIN) and has_cue(Cue.TOMORROW, Cue.WHEN)):
         answer.add_sentence("no_forecast")
     if facts.named_states:

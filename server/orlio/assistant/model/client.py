@@ -14,6 +14,8 @@ from pydantic import BaseModel, ValidationError
 from orlio.settings import Settings
 
 ELLIPSIS = "…"
+NO_API_KEY = "none"
+"""The SDK requires a key, but a self-hosted endpoint may have none. This one is never sent."""
 
 
 class ModelError(Exception):
@@ -35,7 +37,7 @@ class _Choice(BaseModel):
 
 
 class _Chunk(BaseModel):
-    """The part of a stream's chunk that is used. The SDK does not validate what it receives."""
+    """The part of a stream's chunk that is used."""
 
     choices: list[_Choice]
 
@@ -82,15 +84,13 @@ class ModelClient:
             model=self.model_name,
             messages=messages,
             stream=True,
-            extra_headers={} if self.sdk.api_key else {"Authorization": openai.omit},
+            extra_headers={"Authorization": openai.omit} if self.sdk.api_key == NO_API_KEY else {},
         ) as response:
-            async for line in response.iter_lines():
-                if not line.startswith("data:"):
-                    continue
-                data = line.removeprefix("data:").strip()
-                if data == "[DONE]":
+            # The SDK's own stream hides "[DONE]", and so cannot tell a truncated completion.
+            async for event in httpx2.EventSource(response.http_response):
+                if event.data == "[DONE]":
                     return
-                for choice in _Chunk.model_validate_json(data).choices:
+                for choice in _Chunk.model_validate_json(event.data).choices if event.data else ():
                     piece = (choice.delta.content or "").replace("\0", "")
                     if piece := piece if is_started else piece.lstrip():
                         is_started = True
@@ -107,7 +107,7 @@ def create_model_client(settings: Settings) -> ModelClient | None:
     """Return a client of the configured endpoint, or None if there is none."""
     if settings.llm_base_url is None or settings.llm_model is None:
         return None
-    api_key = settings.llm_api_key.get_secret_value() if settings.llm_api_key else ""
+    api_key = settings.llm_api_key.get_secret_value() if settings.llm_api_key else NO_API_KEY
     # The built-in responder is the retry.
     sdk = openai.AsyncOpenAI(base_url=settings.llm_base_url, api_key=api_key, max_retries=0)
     return ModelClient(sdk, settings.llm_model)

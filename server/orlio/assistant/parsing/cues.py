@@ -4,9 +4,11 @@ import tomllib
 from enum import StrEnum, auto
 from functools import cache
 from pathlib import Path
+from typing import get_args
 
 from orlio.assistant.parsing.phrase_index import PhraseIndex
 from orlio.assistant.schemas import Language
+from orlio.catalog.models import Food
 
 LEXICON_DIRECTORY = Path(__file__).parent / "lexicon"
 
@@ -14,7 +16,9 @@ LEXICON_DIRECTORY = Path(__file__).parent / "lexicon"
 class Cue(StrEnum):
     # Waits and rides
     WAIT = auto()
+    CROWDS = auto()
     SHORT = auto()
+    QUICK = auto()
     UNCROWDED = auto()
     STATUS = auto()
     RIDE = auto()
@@ -25,8 +29,11 @@ class Cue(StrEnum):
     COASTER = auto()
     GENTLE = auto()
     SCARY = auto()
+    SUITABLE = auto()
     # Riders
     HEIGHT = auto()
+    SIZE = auto()
+    """A word such as "minimum", which is about height only beside a ride or a number."""
     CAN_RIDE = auto()
     AGE = auto()
     CHILD = auto()
@@ -64,6 +71,7 @@ class Cue(StrEnum):
     # Times and entertainment
     HOURS = auto()
     EARLY_ENTRY = auto()
+    EVENT = auto()
     OPEN_OR_CLOSE = auto()
     WHEN = auto()
     TOMORROW = auto()
@@ -95,15 +103,29 @@ class Cue(StrEnum):
     BRING = auto()
     WHERE = auto()
     # Conversation
+    WHICH = auto()
+    ANYTHING = auto()
+    DO = auto()
+    GO = auto()
+    NOW = auto()
+    BEFORE = auto()
     DISNEY = auto()
     UNIVERSAL = auto()
     REFERENCE = auto()
     ALTERNATIVE = auto()
+    INSTEAD = auto()
+    DISLIKE = auto()
+    WITHOUT = auto()
     THANKS = auto()
     GREETING = auto()
     OFF_TOPIC = auto()
     NEUTRAL = auto()
     """Has no meaning itself. It keeps a common word from matching another cue or a name."""
+
+
+FOOD_BY_CUE: dict[Cue, Food] = {Cue(food): food for food in get_args(Food) if food in set(Cue)}
+CHILD_CUES = (Cue.CHILD, Cue.TODDLER, Cue.BABY, Cue.TEEN)
+FUNCTION_CUES = (Cue.NEUTRAL, Cue.REFERENCE, Cue.WHICH, Cue.ANYTHING, Cue.NOW, Cue.THANKS)
 
 
 def _load_entries(name: str) -> list[tuple[str, Cue]]:

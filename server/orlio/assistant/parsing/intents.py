@@ -1,16 +1,11 @@
 """Rules that turn a question's cues into one intent. The first rule that applies wins."""
 
 from dataclasses import dataclass
-from typing import get_args
 
-from orlio.assistant.parsing.cues import Cue
+from orlio.assistant.parsing.cues import CHILD_CUES, FOOD_BY_CUE, Cue
 from orlio.assistant.parsing.measurements import Measurements
 from orlio.assistant.parsing.subjects import Subjects
 from orlio.assistant.schemas import Intent
-from orlio.catalog.models import Food
-
-FOOD_BY_CUE: dict[Cue, Food] = {Cue(food): food for food in get_args(Food) if food in set(Cue)}
-CHILD_CUES = (Cue.CHILD, Cue.TODDLER, Cue.BABY, Cue.TEEN)
 
 # In order of priority, for a question with several.
 TOPIC_CUES = (
@@ -37,6 +32,15 @@ _FOOD_CUES = (Cue.FOOD, Cue.ALLERGY, Cue.DIET, *FOOD_BY_CUE)
 _ENTERTAINMENT_CUES = (Cue.SHOW, Cue.PARADE, Cue.FIREWORKS)
 _WEATHER_CUES = (Cue.RAIN, Cue.HEAT, Cue.WEATHER, Cue.INDOOR, Cue.WET)
 _RIDE_CUES = (Cue.RIDE, Cue.COASTER, Cue.THRILL, Cue.GENTLE)
+_PARK_CUES = (
+    Cue.PARK,
+    Cue.HOURS,
+    Cue.EARLY_ENTRY,
+    Cue.HEIGHT,
+    Cue.UNCROWDED,
+    Cue.RIDE,
+    Cue.COASTER,
+)
 
 
 @dataclass(frozen=True)
@@ -44,8 +48,10 @@ class Evidence:
     """Everything that was recognized in a question."""
 
     cues: frozenset[Cue]
+    cues_after_names: frozenset[Cue]
     subjects: Subjects
     measurements: Measurements
+    unknown_word_count: int
 
     def has_cue(self, *cues: Cue) -> bool:
         """Return whether the question has any of `cues`."""
@@ -55,53 +61,92 @@ class Evidence:
     def is_about_rider(self) -> bool:
         return bool(self.measurements.ages) or self.has_cue(Cue.AGE, *CHILD_CUES)
 
+    @property
+    def is_moving_on(self) -> bool:
+        """The named attraction is only where the party is or was: "Tron broke, where now?"."""
+        if self.has_cue(Cue.INSTEAD):
+            return True
+        if self.has_cue(Cue.FINISHED):
+            return self.has_cue(Cue.NEXT, Cue.ADVICE, Cue.ALTERNATIVE, Cue.NOW, Cue.WHICH)
+        after = self.cues_after_names
+        is_choice = len(self.subjects.attractions) > 1 or not after.isdisjoint((Cue.WAIT, Cue.WHEN))
+        asks_for_action = not after.isdisjoint((Cue.NEXT, Cue.DO, Cue.ALTERNATIVE))
+        return Cue.WHICH in after and asks_for_action and not is_choice
+
 
 def _is_logistics(evidence: Evidence) -> bool:
     has_cue = evidence.has_cue
     if has_cue(Cue.BRING) and has_cue(Cue.MEALTIME, *_FOOD_CUES):
         return True
-    return has_cue(*TOPIC_CUES)
+    topics = evidence.cues.intersection(TOPIC_CUES)
+    if topics <= {Cue.LINE_SKIPPING, Cue.SINGLE_RIDER}:
+        # In "how long is Tron without Lightning Lane", the type of line is a detail.
+        is_about_wait = evidence.subjects.has_attraction and has_cue(Cue.WAIT, Cue.STATUS)
+        return bool(topics) and not (is_about_wait or has_cue(Cue.UNCROWDED, Cue.NEXT))
+    if topics == {Cue.WATER}:
+        return not has_cue(Cue.WET, Cue.RIDE)
+    return True
+
+
+def _is_off_topic(evidence: Evidence) -> bool:
+    subjects = evidence.subjects
+    has_park_name = subjects.has_attraction or subjects.restaurants
+    has_park_cue = evidence.has_cue(*_PARK_CUES, Cue.PARADE, Cue.FIREWORKS)
+    return evidence.has_cue(Cue.OFF_TOPIC) and not (has_park_name or has_park_cue)
 
 
 def _is_dining(evidence: Evidence) -> bool:
     has_cue = evidence.has_cue
-    if evidence.subjects.restaurant or has_cue(*_FOOD_CUES):
+    if has_cue(*_FOOD_CUES):
         return True
+    if evidence.subjects.restaurants:
+        return not has_cue(Cue.RIDE, Cue.FINISHED)
     # In "what can we ride before lunch", the meal is only a time of day.
     has_other_topic = has_cue(Cue.RIDE, Cue.NEXT, Cue.FINISHED, Cue.WAIT, *_ENTERTAINMENT_CUES)
     return has_cue(Cue.MEALTIME, Cue.TABLE_SERVICE) and not has_other_topic
+
+
+def _is_height_requirement(evidence: Evidence) -> bool:
+    has_cue = evidence.has_cue
+    if evidence.measurements.heights_cm or has_cue(Cue.HEIGHT):
+        return True
+    is_about_wait = has_cue(Cue.WAIT, Cue.STATUS, Cue.OPEN_OR_CLOSE, Cue.NEXT)
+    return has_cue(Cue.SIZE) and evidence.subjects.has_attraction and not is_about_wait
 
 
 def _classify_named_attraction(evidence: Evidence) -> Intent:
     has_cue = evidence.has_cue
     attractions = evidence.subjects.attractions
     kind = attractions[0].kind if attractions else "ride"
-    if has_cue(Cue.FINISHED) and has_cue(Cue.NEXT, Cue.ADVICE, Cue.ALTERNATIVE, Cue.RIDE):
-        return Intent.NEXT_RIDE
-    if has_cue(Cue.PARADE, Cue.FIREWORKS):
+    if has_cue(Cue.PARADE, Cue.FIREWORKS) and not has_cue(Cue.WAIT):
         return Intent.SHOW_TIMES
-    if kind in ("show", "meet") and (has_cue(Cue.WHEN) or not has_cue(Cue.WAIT)):
+    if kind == "show" and has_cue(Cue.WHEN, Cue.SHOW) and not has_cue(Cue.FINISHED):
         return Intent.SHOW_TIMES
-    if evidence.is_about_rider and has_cue(Cue.CAN_RIDE) and not has_cue(Cue.SCARY):
+    if evidence.is_moving_on:
+        is_about_waits = has_cue(Cue.UNCROWDED) and not has_cue(Cue.NEXT)
+        return Intent.SHORTEST_WAITS if is_about_waits else Intent.NEXT_RIDE
+    if kind in ("show", "meet") and not has_cue(Cue.WAIT, Cue.SCARY, Cue.SUITABLE):
+        return Intent.SHOW_TIMES
+    if evidence.is_about_rider and has_cue(Cue.CAN_RIDE) and not has_cue(Cue.SCARY, Cue.SUITABLE):
         return Intent.HEIGHT_REQUIREMENT
     if has_cue(Cue.WAIT, Cue.STATUS, Cue.UNCROWDED):
         return Intent.RIDE_WAIT
-    if evidence.is_about_rider or has_cue(Cue.SCARY):
+    if evidence.is_about_rider or has_cue(Cue.SCARY, Cue.SUITABLE):
         return Intent.RIDES_FOR_AGE
     if has_cue(Cue.SHOW):
         return Intent.SHOW_TIMES
     if has_cue(Cue.WHERE, Cue.BRING):
         return Intent.LOGISTICS
-    if has_cue(Cue.FINISHED) or (has_cue(Cue.NEXT) and len(attractions) > 1):
+    if has_cue(Cue.FINISHED) or (has_cue(Cue.NEXT, Cue.ADVICE) and len(attractions) > 1):
         return Intent.NEXT_RIDE
     return Intent.RIDE_WAIT
 
 
 def _is_park_hours(evidence: Evidence) -> bool:
     has_cue = evidence.has_cue
-    if has_cue(Cue.NEXT) and has_cue(Cue.ADVICE, Cue.UNCROWDED, *_RIDE_CUES):
+    if has_cue(Cue.NEXT) and has_cue(Cue.ADVICE, Cue.UNCROWDED, Cue.DO, *_RIDE_CUES):
         return False
-    if has_cue(Cue.HOURS, Cue.EARLY_ENTRY):
+    if has_cue(Cue.HOURS, Cue.EARLY_ENTRY, Cue.EVENT):
         return True
     is_about_park = has_cue(Cue.WHEN, Cue.TOMORROW, Cue.PARK) or bool(evidence.subjects.park_id)
     return has_cue(Cue.OPEN_OR_CLOSE) and is_about_park and not has_cue(Cue.RIDE, Cue.NEXT)
@@ -109,46 +154,68 @@ def _is_park_hours(evidence: Evidence) -> bool:
 
 def _classify_general_question(evidence: Evidence) -> Intent:
     has_cue = evidence.has_cue
-    if has_cue(*_ENTERTAINMENT_CUES, Cue.MEET):
-        is_deadline = has_cue(Cue.RIDE) and has_cue(Cue.NEXT, Cue.FINISHED, Cue.WAIT)
-        if not is_deadline:
-            return Intent.SHOW_TIMES
+    is_deadline = has_cue(Cue.RIDE, Cue.BEFORE) and has_cue(
+        Cue.NEXT, Cue.FINISHED, Cue.WAIT, Cue.DO
+    )
+    if has_cue(*_ENTERTAINMENT_CUES, Cue.MEET) and not is_deadline:
+        return Intent.SHOW_TIMES
     if _is_park_hours(evidence):
         return Intent.PARK_HOURS
     if evidence.measurements.ages:
         return Intent.RIDES_FOR_AGE
     if has_cue(Cue.UNCROWDED) or (has_cue(Cue.WAIT) and has_cue(Cue.SHORT)):
         return Intent.SHORTEST_WAITS
-    if has_cue(Cue.NEXT, Cue.FINISHED):
+    if has_cue(Cue.NEXT, Cue.FINISHED, Cue.INSTEAD):
         return Intent.NEXT_RIDE
     if has_cue(Cue.WAIT):
-        return Intent.SHORTEST_WAITS
+        # An unknown word beside "wait" is probably a ride that the catalog lacks.
+        is_general = has_cue(Cue.CROWDS, Cue.PARK, Cue.ANYTHING) or not evidence.unknown_word_count
+        return Intent.SHORTEST_WAITS if is_general else Intent.RIDE_WAIT
     if has_cue(Cue.GUEST_SERVICES, Cue.BRING):
         return Intent.LOGISTICS
     if evidence.is_about_rider:
         return Intent.RIDES_FOR_AGE
-    if has_cue(Cue.ADVICE, Cue.ADULTS_ONLY, *_RIDE_CUES):
-        return Intent.NEXT_RIDE
+    return _classify_weak_cues(evidence)
+
+
+def _classify_weak_cues(evidence: Evidence) -> Intent:
+    """Decide from words that also occur outside the parks. Unknown words count against them."""
+    has_cue = evidence.has_cue
+    is_vague = evidence.unknown_word_count <= 1
+    if has_cue(Cue.STATUS, Cue.OPEN_OR_CLOSE) and has_cue(*_RIDE_CUES, Cue.ANYTHING):
+        return Intent.RIDE_WAIT
     if has_cue(Cue.OPEN_OR_CLOSE):
         return Intent.PARK_HOURS
-    if has_cue(Cue.WHERE):
+    if has_cue(Cue.QUICK) and (is_vague or has_cue(Cue.RIDE, Cue.ANYTHING, Cue.NOW)):
+        return Intent.SHORTEST_WAITS
+    if has_cue(Cue.ADULTS_ONLY, *_RIDE_CUES):
+        return Intent.NEXT_RIDE
+    if has_cue(Cue.WHEN) and (has_cue(Cue.TOMORROW, Cue.PARK) or is_vague):
+        return Intent.PARK_HOURS
+    if has_cue(Cue.WHERE) or (evidence.subjects.park_id and has_cue(Cue.GO)):
         return Intent.LOGISTICS
+    if has_cue(Cue.QUICK_SERVICE) and is_vague:
+        return Intent.DINING
+    if has_cue(Cue.ADVICE, Cue.DO) and (is_vague or has_cue(Cue.NOW, Cue.PARK)):
+        return Intent.NEXT_RIDE
+    if has_cue(Cue.WHICH) and has_cue(Cue.NOW, Cue.GO) and is_vague:
+        return Intent.NEXT_RIDE
     return Intent.OUT_OF_SCOPE
 
 
 def classify_intent(evidence: Evidence) -> Intent:
-    has_cue = evidence.has_cue
-    has_attraction = evidence.subjects.has_attraction
+    if evidence.has_cue(Cue.FIRST_AID) and evidence.has_cue(Cue.HEAT):
+        return Intent.RAIN_OR_HEAT
     if _is_logistics(evidence):
         return Intent.LOGISTICS
-    if has_cue(Cue.OFF_TOPIC) and not (has_attraction or has_cue(Cue.EARLY_ENTRY, *_RIDE_CUES)):
+    if _is_off_topic(evidence):
         return Intent.OUT_OF_SCOPE
     if _is_dining(evidence):
         return Intent.DINING
-    if evidence.measurements.heights_cm or has_cue(Cue.HEIGHT):
+    if _is_height_requirement(evidence):
         return Intent.HEIGHT_REQUIREMENT
-    if has_cue(*_WEATHER_CUES):
+    if evidence.has_cue(*_WEATHER_CUES, Cue.WATER):
         return Intent.RAIN_OR_HEAT
-    if has_attraction:
+    if evidence.subjects.has_attraction:
         return _classify_named_attraction(evidence)
     return _classify_general_question(evidence)

@@ -16,7 +16,7 @@ MAX_AGE = 99
 _START = r"(?<![0-9$:])(?<![0-9][.,])"
 _WORD_END = r"(?![a-z])"
 _AND = r"(?:and|y|e|et|und|u|o|or|ou|oder|と)"
-_LIST = rf"[0-9]{{1,2}}(?:\s*(?:,|、|/|\+|{_AND})\s*(?:de |di |a )?[0-9]{{1,2}})*"
+_LIST = rf"[0-9]{{1,2}}(?:\s*(?:,|、|/|\+|{_AND})\s*(?:de |di |a )?[0-9]{{1,2}}){{0,5}}"
 _YEARS = (
     r"(?:(?:years?|yrs?|y[/.]?o|anos?|anitos?|aninhos?|ans?|ann[oi]|annetti|enne|j\.)"
     rf"{_WORD_END}|yearold|yrold|jae?hr|歳|才|さい)"
@@ -36,7 +36,7 @@ _DURATION_PATTERN = re.compile(
     rf"(?:hace|faz|il y a|depuis|vor|seit|in|for the last|enceinte de|embarazada de|gravida de|"
     rf"incinta di|妊娠)\s*{_LIST}\s*(?:{_YEARS}|{_MONTHS})(?![ -]*old|ig)"
     rf"|{_LIST}\s*(?:{_YEARS}|{_MONTHS})\s*(?:ago|atras|fa\b|pregnant|de embarazo|前)"
-    rf"|[0-9]+\s*{_METRES}\s*{_AND}\s*(?:medio|meio|demi|mezzo)"
+    rf"|[0-9]\s*{_METRES}\s*{_AND}\s*(?:medio|meio|demi|mezzo)"
 )
 _CLOCK_TIME_PATTERN = re.compile(r"\b(?:at|las?|as|alle|um|until|hasta|bis) [01][.,][0-9]{2}")
 
@@ -67,7 +67,10 @@ _HeightRule = tuple[str, Callable[[re.Match[str]], float]]
 # In order of priority: each rule removes what it matches from the text.
 _HEIGHT_RULES: tuple[_HeightRule, ...] = (
     (rf"([0-2])[.,]([0-9]{{1,2}})\s*(?:{_METRES}|{_CENTIMETRES})", _convert_decimal_metres),
-    (rf"(1)\s*{_METRES}(?:\s*(?:{_AND}|con)?\s*([0-9]{{1,2}}){_NO_OTHER_UNIT})?", _convert_metres),
+    (
+        rf"([01])\s*{_METRES}(?:\s*(?:{_AND}|con)?\s*([0-9]{{1,2}}){_NO_OTHER_UNIT})?",
+        _convert_metres,
+    ),
     (rf"([0-9]{{2,3}}(?:[.,][0-9])?)\s*{_CENTIMETRES}", _convert_centimetres),
     (rf"([2-6](?:[.,][0-9])?)\s*{_FEET}[ .,]*(?:and )?(1[01]|[0-9](?![0-9]))?", _convert_feet),
     (rf"([2-8][0-9](?:[.,][0-9])?)[ -]*{_INCHES}(?! (?:the|line|a|orlando)\b)", _convert_inches),
@@ -81,10 +84,16 @@ _BARE_HEIGHT_RULES: tuple[_HeightRule, ...] = (
 _MONTHS_PATTERN = re.compile(rf"{_START}([0-9]{{1,2}})[ -]*{_MONTHS}")
 _AGE_PATTERNS = (
     re.compile(rf"{_START}({_LIST})(?:[.,]5| and a half| 1⁄2)?[ -]*{_YEARS}"),
+    re.compile(
+        rf"\b(?:1|uma|una|une|outr[oa]|otr[oa]|altr[oa]) d[ei] (1[0-7]|[2-9]){_NO_OTHER_UNIT}"
+    ),
+    # "DD6" is a dear daughter of six on parenting forums.
+    re.compile(r"\bd[ds] ?(1[0-7]|[1-9])\b"),
     re.compile(rf"\b(?:age[sd]?|edad(?:es)?|idades?|alter|eta)(?: of| de| von)?:? ({_LIST})"),
 )
 _BARE_AGE_PATTERN = re.compile(
-    r"\b(?:is|are|s|[s]?hes|re|only|just|turned|tienen?|de|tem|ist|sind|mit|di|ha|fur|for a|"
+    r"\b(?:is|are|s|[s]?hes|re|only|just|turn(?:s|ed|ing)|tienen?|cumple|cumplio|de|tem|faz|fez|"
+    r"ist|sind|wird|mit|fur|di|ha|compie|for a|"
     rf"son|daughter|kids?|twins)[ (]+({_LIST}){_NO_OTHER_UNIT}"
     rf"|\(({_LIST})\)"
 )
@@ -127,7 +136,7 @@ def read_measurements(
         matches, text = _take_matches(age_pattern, text)
         ages += (age for match in matches for age in _list_numbers(match))
     # "2 years and 3 months" is one child.
-    text = re.sub(rf";\s*{_AND}?\s*[0-9]+\s*{_MONTHS}", " ; ", text)
+    text = re.sub(rf";\s*{_AND}?\s*[0-9]{{1,2}}\s*{_MONTHS}", " ; ", text)
     matches, text = _take_matches(_MONTHS_PATTERN, text)
     ages += (int(match[1]) // 12 for match in matches)
 

@@ -17,9 +17,11 @@ MIN_JOINED_LENGTH = 6
 """From this length on, spacing is ignored: "spider man" equals "spiderman"."""
 
 MIN_TYPO_LENGTH = 5
+MIN_JAPANESE_TYPO_LENGTH = 4
 
 _REPEATED_LETTER_PATTERN = re.compile(r"(.)\1+")
-_EQUIVALENT_LETTERS = str.maketrans({"y": "i", "k": "c", "z": "s", "ー": None})
+_KATAKANA_BY_HIRAGANA = {code: code + ord("ア") - ord("あ") for code in range(ord("ぁ"), ord("ゖ"))}
+_EQUIVALENT_LETTERS = str.maketrans("ykz", "ics", "ー") | _KATAKANA_BY_HIRAGANA
 
 
 @dataclass(frozen=True)
@@ -36,7 +38,7 @@ def _create_key(tokens: Sequence[str]) -> str:
     return joined if len(joined) >= MIN_JOINED_LENGTH else " ".join(tokens)
 
 
-def _fold_spelling(text: str) -> str:
+def fold_spelling(text: str) -> str:
     """Remove the differences that most misspellings consist of: "mumy" equals "mummy"."""
     return _REPEATED_LETTER_PATTERN.sub(r"\1", text.translate(_EQUIVALENT_LETTERS))
 
@@ -68,20 +70,21 @@ class PhraseIndex(Generic[ValueT]):
         else:
             self._phrases[_create_key(tokens)].append(value)
         self._partial_phrases.update(joined[:length] for length in range(1, len(joined)))
-        if len(joined) >= MIN_TYPO_LENGTH:
-            folded = _fold_spelling(joined)
+        if len(joined) >= (MIN_TYPO_LENGTH if joined.isascii() else MIN_JAPANESE_TYPO_LENGTH):
+            folded = fold_spelling(joined)
             self._folded_by_initial[folded[0]].setdefault(folded, []).append(value)
 
     def _look_up(self, tokens: Sequence[str]) -> list[ValueT]:
         if values := self._phrases.get(_create_key(tokens)):
             return values
         text = " ".join(tokens)
-        for length in range(len(text), len(text) - len(tokens[-1]), -1):
-            if values := self._prefixes.get(text[:length]):
-                return values
+        prefixes = (text[:length] for length in range(len(text), len(text) - len(tokens[-1]), -1))
+        values = next((self._prefixes[row] for row in prefixes if row in self._prefixes), [])
         if len(tokens) > 1:
-            return []
-        return [value for stem, row in self._infixes.items() if stem in text for value in row]
+            return values
+        return values + [
+            value for stem, row in self._infixes.items() if stem in text for value in row
+        ]
 
     def match_at(self, tokens: Sequence[str], start: int) -> Match[ValueT] | None:
         """Return the longest phrase that begins at `tokens[start]`."""
@@ -95,12 +98,15 @@ class PhraseIndex(Generic[ValueT]):
 
     def look_up_misspelled(self, text: str) -> tuple[ValueT, ...]:
         """Return the values of the closest phrase with the same initial, if one is close enough."""
-        folded = _fold_spelling(text)
+        folded = fold_spelling(text)
         candidates = self._folded_by_initial.get(folded[:1], {})
         closest = process.extractOne(
             folded,
             candidates.keys(),
             scorer=OSA.distance,
-            score_cutoff=_get_max_edit_distance(len(text)),
+            score_cutoff=_get_max_edit_distance(len(folded)),
         )
-        return tuple(dict.fromkeys(candidates[closest[0]])) if closest else ()
+        # A short phrase is one edit away from too many words.
+        if closest is None or (closest[1] > 0 and len(closest[0]) < MIN_TYPO_LENGTH):
+            return ()
+        return tuple(dict.fromkeys(candidates[closest[0]]))

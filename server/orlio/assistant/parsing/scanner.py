@@ -1,10 +1,11 @@
 """Finds the cues and catalog names in a text."""
 
-from collections.abc import Sequence
+import re
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from typing import get_args
 
-from orlio.assistant.parsing.cues import Cue, get_cue_index
+from orlio.assistant.parsing.cues import FOOD_BY_CUE, Cue, get_cue_index
 from orlio.assistant.parsing.names import Entity, get_name_index
 from orlio.assistant.parsing.phrase_index import Match
 from orlio.assistant.parsing.text import split_tokens
@@ -12,70 +13,92 @@ from orlio.assistant.schemas import Language
 
 LANGUAGES: tuple[Language, ...] = get_args(Language)
 
-MAX_MISSPELLED_LENGTH = 24
-MAX_MISSPELLED_TOKENS = 80
-"""Misspellings are only looked for in this many leading tokens, which bounds the CPU time."""
+MAX_INSPECTED_TOKENS = 60
+"""Language detection and typo correction read this many tokens, which bounds their CPU time."""
 
-OTHER_LANGUAGE_MARGIN = 3
-"""The extra characters that another language's cues must cover to replace the request's."""
+MAX_MISSPELLED_LENGTH = 24
+MAX_NEGATION_GAP = 2
+REQUEST_LANGUAGE_WEIGHT = 1.5
+
+_CONTENT_WORD_PATTERN = re.compile(r"[a-z]{4,}|[^a-z0-9 ]{3,}|[一-鿿]{2}")
+_CUE_WHEN_NEGATED = {
+    Cue.THRILL: Cue.GENTLE,
+    Cue.COASTER: Cue.GENTLE,
+    Cue.WET: Cue.RIDE,
+    **dict.fromkeys(FOOD_BY_CUE, Cue.FOOD),
+}
 
 
 @dataclass(frozen=True)
 class Scan:
     language: Language
     """The language that the text is written in."""
-    token_count: int
     cues: frozenset[Cue]
+    cues_after_names: frozenset[Cue]
+    """The cues that follow the last name."""
     misspelled_cues: frozenset[Cue]
-    """The cues that unmatched words would have if they were typing errors."""
+    """The cues that `unknown_words` would have if they were typing errors."""
     mentions: tuple[tuple[Entity, ...], ...]
     """For each name in the text, the entities that have it."""
+    unknown_words: tuple[str, ...]
 
 
 def _match_phrases(
     tokens: Sequence[str], language: Language
 ) -> tuple[list[Match[Cue]], list[Match[Entity]]]:
-    """Scan from left to right. The longest phrase wins, so "hot dog" is not about heat."""
+    """Return the phrases that no longer phrase contains, so "hot dog" is not about heat."""
+    cue_index, name_index = get_cue_index(language), get_name_index()
     cue_matches, name_matches = [], []
-    start = 0
-    while start < len(tokens):
-        cue = get_cue_index(language).match_at(tokens, start)
-        name = get_name_index().match_at(tokens, start)
-        if name and (cue is None or name.end > cue.end):
+    covered_end = 0
+    for start in range(len(tokens)):
+        cue = cue_index.match_at(tokens, start)
+        name = name_index.match_at(tokens, start)
+        is_tie_lost = cue and name and cue.end == name.end and Cue.NEUTRAL in cue.values
+        if (
+            name
+            and name.end > covered_end
+            and (cue is None or name.end >= cue.end)
+            and not is_tie_lost
+        ):
             name_matches.append(name)
-            start = name.end
-        elif cue:
+            covered_end = name.end
+        elif cue and cue.end > covered_end:
             cue_matches.append(cue)
-            start = cue.end
-        else:
-            start += 1
+            covered_end = cue.end
     return cue_matches, name_matches
 
 
 def _detect_language(tokens: Sequence[str], request_language: Language) -> Language:
-    leading_tokens = tokens[:MAX_MISSPELLED_TOKENS]
+    """Return the language whose lexicon covers the most text, with a bias to the request's."""
+    starts = range(min(len(tokens), MAX_INSPECTED_TOKENS))
+    names = (get_name_index().match_at(tokens, start) for start in starts)
+    name_indexes = _collect_indexes(filter(None, names))
 
-    def count_covered_characters(language: Language) -> int:
-        cue_matches, _ = _match_phrases(leading_tokens, language)
-        count = sum(len("".join(tokens[match.start : match.end])) for match in cue_matches)
-        return count + OTHER_LANGUAGE_MARGIN * (language == request_language)
+    def score_language(language: Language) -> float:
+        cue_index = get_cue_index(language)
+        matches = (
+            cue_index.match_at(tokens, start) for start in starts if start not in name_indexes
+        )
+        length = sum(len(tokens[index]) for index in _collect_indexes(filter(None, matches)))
+        return (length + 1) * (REQUEST_LANGUAGE_WEIGHT if language == request_language else 1)
 
-    return max((request_language, *LANGUAGES), key=count_covered_characters)
+    return max(LANGUAGES, key=score_language)
 
 
-def _collect_indexes(matches: Sequence[Match[Cue] | Match[Entity]]) -> set[int]:
+def _collect_indexes(matches: Iterable[Match[Cue] | Match[Entity]]) -> set[int]:
     return {index for match in matches for index in range(match.start, match.end)}
 
 
 def _match_misspelled_name_at(
-    tokens: Sequence[str], start: int, cue_indexes: set[int]
+    tokens: Sequence[str], start: int, known_indexes: set[int]
 ) -> Match[Entity] | None:
+    """Return the longest misspelled name from `start` on that contains an unknown token."""
     match = None
     for end in range(start + 1, len(tokens) + 1):
         text = "".join(tokens[start:end])
         if len(text) > MAX_MISSPELLED_LENGTH:
             break
-        if cue_indexes.issuperset(range(start, end)):
+        if known_indexes.issuperset(range(start, end)):
             continue
         if entities := get_name_index().look_up_misspelled(text):
             match = Match(start, end, entities)
@@ -85,18 +108,58 @@ def _match_misspelled_name_at(
 def _correct_names(
     tokens: Sequence[str], cue_matches: list[Match[Cue]], name_matches: list[Match[Entity]]
 ) -> list[Match[Entity]]:
-    """Add the misspelled names to `name_matches`, in the order of the text."""
-    cue_indexes = _collect_indexes(cue_matches)
-    name_indexes = _collect_indexes(name_matches)
+    """Add misspelled names. Each replaces the names within it: "donky kong" is not "Kong"."""
+    known_indexes = _collect_indexes([*cue_matches, *name_matches])
     matches = list(name_matches)
-    for start in range(min(len(tokens), MAX_MISSPELLED_TOKENS)):
-        if start in name_indexes:
+    for start in range(min(len(tokens), MAX_INSPECTED_TOKENS)):
+        if start in _collect_indexes(matches):
             continue
-        limit = min((index for index in name_indexes if index > start), default=len(tokens))
-        if match := _match_misspelled_name_at(tokens[:limit], start, cue_indexes):
+        if match := _match_misspelled_name_at(tokens, start, known_indexes):
+            matches = [row for row in matches if row.start < start or row.end > match.end]
             matches.append(match)
-            name_indexes.update(range(match.start, match.end))
     return sorted(matches, key=lambda match: match.start)
+
+
+def _is_negated(
+    match: Match[Cue] | Match[Entity], negations: Sequence[Match[Cue]], language: Language
+) -> bool:
+    # A Japanese negation follows its object.
+    gaps = (
+        row.start - match.end if language == "ja" else match.start - row.end for row in negations
+    )
+    return any(0 <= gap <= MAX_NEGATION_GAP for gap in gaps)
+
+
+def _collect_cues(cue_matches: Sequence[Match[Cue]], language: Language) -> frozenset[Cue]:
+    """Return the cues. In "no coasters" or "sick of burgers", the object is not a preference."""
+    negations = [row for row in cue_matches if {Cue.DISLIKE, Cue.WITHOUT} & set(row.values)]
+    return frozenset(
+        _CUE_WHEN_NEGATED[cue]
+        if cue in _CUE_WHEN_NEGATED and _is_negated(match, negations, language)
+        else cue
+        for match in cue_matches
+        for cue in match.values
+    )
+
+
+def _collect_cues_after(
+    index: int, tokens: Sequence[str], cue_matches: Sequence[Match[Cue]], language: Language
+) -> frozenset[Cue]:
+    cues = {cue for match in cue_matches if match.start >= index for cue in match.values}
+    # A question word counts even as a part of a longer phrase, such as "where to now".
+    words = (get_cue_index(language).match_at([token], 0) for token in set(tokens[index:]))
+    if any(word and Cue.WHICH in word.values for word in words):
+        cues.add(Cue.WHICH)
+    return frozenset(cues)
+
+
+def _list_unknown_words(tokens: Sequence[str], matched_indexes: set[int]) -> tuple[str, ...]:
+    # Adjacent kana and kanji are joined into one word.
+    text = "".join(
+        " " if index in matched_indexes else token + " " * token.isascii()
+        for index, token in enumerate(tokens[:MAX_INSPECTED_TOKENS])
+    )
+    return tuple(_CONTENT_WORD_PATTERN.findall(text))
 
 
 def scan_text(text: str, request_language: Language) -> Scan:
@@ -106,23 +169,23 @@ def scan_text(text: str, request_language: Language) -> Scan:
     cue_matches, name_matches = _match_phrases(tokens, language)
     name_matches = _correct_names(tokens, cue_matches, name_matches)
     name_indexes = _collect_indexes(name_matches)
-    matched_indexes = name_indexes | _collect_indexes(cue_matches)
+    cue_matches = [row for row in cue_matches if not _collect_indexes([row]) <= name_indexes]
+    unknown_words = _list_unknown_words(tokens, name_indexes | _collect_indexes(cue_matches))
+    dislikes = [match for match in cue_matches if Cue.DISLIKE in match.values]
+    names_end = max(name_indexes, default=len(tokens)) + 1
     return Scan(
         language=language,
-        token_count=len(tokens),
-        cues=frozenset(
-            cue
-            for match in cue_matches
-            if not name_indexes.issuperset(range(match.start, match.end))
-            for cue in match.values
-        ),
+        cues=_collect_cues(cue_matches, language),
+        cues_after_names=_collect_cues_after(names_end, tokens, cue_matches, language),
         misspelled_cues=frozenset(
             cue
-            for index, token in enumerate(tokens[:MAX_MISSPELLED_TOKENS])
-            if index not in matched_indexes
-            for cue in get_cue_index(language).look_up_misspelled(token)
+            for word in unknown_words
+            for cue in get_cue_index(language).look_up_misspelled(word)
         ),
-        mentions=tuple(match.values for match in name_matches),
+        mentions=tuple(
+            match.values for match in name_matches if not _is_negated(match, dislikes, language)
+        ),
+        unknown_words=unknown_words,
     )
 
 

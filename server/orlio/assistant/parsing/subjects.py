@@ -2,8 +2,10 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Literal
 
 from orlio.assistant.parsing.cues import Cue
+from orlio.assistant.parsing.guessing import guess_ride
 from orlio.assistant.parsing.names import Entity
 from orlio.assistant.parsing.scanner import Scan
 from orlio.catalog.models import (
@@ -18,7 +20,10 @@ from orlio.catalog.models import (
 from orlio.catalog.service import get_park
 
 _Venue = Attraction | RetiredAttraction | Restaurant
+_Kind = AttractionKind | Literal["restaurant"]
 
+_ONE_RIDE_CUES = (Cue.WAIT, Cue.STATUS, Cue.HEIGHT)
+_LIST_CUES = (Cue.UNCROWDED, Cue.CROWDS, Cue.ANYTHING, Cue.SHORT, Cue.NEXT)
 _PARK_BY_RESORT_CUE = {Cue.DISNEY: ParkId.MAGIC_KINGDOM, Cue.UNIVERSAL: ParkId.UNIVERSAL_STUDIOS}
 
 
@@ -28,7 +33,7 @@ class Subjects:
 
     attractions: tuple[Attraction, ...] = ()
     retired_attraction: RetiredAttraction | None = None
-    restaurant: Restaurant | None = None
+    restaurants: tuple[Restaurant, ...] = ()
     park_id: ParkId | None = None
     land_names: frozenset[str] = frozenset()
 
@@ -48,7 +53,9 @@ def _find_named_park(scan: Scan, current_park_id: ParkId | None) -> ParkId | Non
     return None
 
 
-def _get_expected_kind(cues: frozenset[Cue]) -> AttractionKind:
+def _get_expected_kind(cues: frozenset[Cue]) -> _Kind:
+    if not cues.isdisjoint((Cue.FOOD, Cue.MEALTIME, Cue.TABLE_SERVICE)):
+        return "restaurant"
     if Cue.MEET in cues:
         return "meet"
     if Cue.SHOW in cues or (Cue.WHEN in cues and Cue.WAIT not in cues):
@@ -56,13 +63,15 @@ def _get_expected_kind(cues: frozenset[Cue]) -> AttractionKind:
     return "ride"
 
 
-def _choose_venue(
-    entities: Sequence[Entity], park_id: ParkId | None, kind: AttractionKind
-) -> _Venue | None:
+def _choose_venue(entities: Sequence[Entity], park_id: ParkId | None, kind: _Kind) -> _Venue | None:
     """Prefer the current park, then the expected kind, then the more popular attraction."""
 
     def rank_venue(venue: _Venue) -> tuple[bool, bool, int]:
-        if not isinstance(venue, Attraction):
+        if isinstance(venue, Restaurant):
+            # A restaurant that shares its name with an attraction is meant only beside a meal.
+            is_meal = kind == "restaurant"
+            return is_meal and venue.park_id == park_id, is_meal, -1
+        if isinstance(venue, RetiredAttraction):
             return venue.park_id == park_id, False, 0
         return venue.park_id == park_id, venue.kind == kind, venue.typical_wait_minutes or 0
 
@@ -72,13 +81,18 @@ def _choose_venue(
 
 def resolve_subjects(scan: Scan, current_park_id: ParkId | None) -> Subjects:
     named_park_id = _find_named_park(scan, current_park_id)
+    park_id = named_park_id or current_park_id
     kind = _get_expected_kind(scan.cues)
     specific_venues: list[_Venue] = []
     # "Star Wars" names both a land and its main ride, and yields to a more specific name.
     themed_venues: list[_Venue] = []
     characters: list[_Venue] = []
+    unique_entities = {entities[0] for entities in scan.mentions if len(entities) == 1}
     for entities in scan.mentions:
-        venue = _choose_venue(entities, named_park_id or current_park_id, kind)
+        # In "Frozen, the sing-along", the second name settles the first.
+        if len(entities) > 1 and not unique_entities.isdisjoint(entities):
+            continue
+        venue = _choose_venue(entities, park_id, kind)
         if venue is None:
             continue
         if any(isinstance(entity, Land) for entity in entities):
@@ -88,12 +102,18 @@ def resolve_subjects(scan: Scan, current_park_id: ParkId | None) -> Subjects:
         else:
             specific_venues.append(venue)
     venues = list(dict.fromkeys(specific_venues or themed_venues or characters))
+    is_about_one_ride = not scan.cues.isdisjoint(_ONE_RIDE_CUES) and scan.cues.isdisjoint(
+        _LIST_CUES
+    )
+    if is_about_one_ride and park_id and not (specific_venues or characters):
+        guess = guess_ride(scan.unknown_words, park_id)
+        venues = [guess] if guess else venues
     return Subjects(
         attractions=tuple(venue for venue in venues if isinstance(venue, Attraction)),
         retired_attraction=next(
             (row for row in venues if isinstance(row, RetiredAttraction)), None
         ),
-        restaurant=next((venue for venue in venues if isinstance(venue, Restaurant)), None),
+        restaurants=tuple(venue for venue in venues if isinstance(venue, Restaurant)),
         park_id=named_park_id,
         land_names=frozenset(
             entity.name for row in scan.mentions for entity in row if isinstance(entity, Land)

@@ -1,0 +1,90 @@
+import pytest
+
+from orlio.catalog.models import ParkId
+
+WAITS = {
+    "Seven Dwarfs Mine Train": 45,
+    "Space Mountain": 10,
+    "TRON Lightcycle / Run": 5,
+    "Dumbo the Flying Elephant": 15,
+}
+
+
+@pytest.fixture(autouse=True)
+async def store_waits(set_waits):
+    await set_waits(WAITS)
+
+
+async def test_limit_is_stated_in_centimetres_and_inches(ask):
+    reply = await ask("How tall for Space Mountain?")
+
+    assert reply.text == "The minimum height for Space Mountain is 112 cm (44 in)."
+
+
+@pytest.mark.parametrize(
+    ("question", "expected"),
+    [
+        ("Can she ride Space Mountain at 1m12?", "For a height of 112 cm (44 in), that’s fine."),
+        (
+            "Can she ride Space Mountain at 1m11?",
+            "For a height of 111 cm (43 in), riding isn’t allowed.",
+        ),
+        ("Can a 5 year old ride Space Mountain?", "so measure first."),
+        ("Can a 3 year old ride Space Mountain?", "almost certainly out of reach."),
+    ],
+)
+async def test_rider_in_the_question_gets_a_verdict(ask, question, expected):
+    reply = await ask(question)
+
+    assert expected in reply.text
+
+
+async def test_ride_that_the_child_is_too_short_for_gets_no_card(ask):
+    reply = await ask("Can a 3 year old ride Space Mountain?")
+
+    assert reply.card_names == ["Dumbo the Flying Elephant"]
+
+
+async def test_age_alone_recommends_sure_rides_and_marks_borderline_ones(ask):
+    reply = await ask("Rides for age 5")
+
+    assert {card["name"]: card["isMeasurementNeeded"] for card in reply.cards} == {
+        "Dumbo the Flying Elephant": False,
+        "Seven Dwarfs Mine Train": False,
+        "Space Mountain": True,
+    }
+    assert "Measure first for Space Mountain (from 112 cm / 44 in)." in reply.text
+
+
+async def test_stored_height_of_the_child_replaces_the_percentiles(ask):
+    reply = await ask("Rides for age 5", partyAges=[38, 5], partyHeightsCm=[None, 95])
+
+    assert reply.card_names == ["Dumbo the Flying Elephant"]
+
+
+async def test_child_of_unknown_age_gets_only_rides_without_a_minimum_as_sure(ask):
+    reply = await ask("What can my daughter ride?")
+
+    assert reply.card_names == ["Dumbo the Flying Elephant"]
+
+
+async def test_wait_answer_warns_when_a_child_is_too_short(ask):
+    reply = await ask("Tron wait?", partyAges=[4, 35])
+
+    assert "The minimum height for TRON Lightcycle / Run is 122 cm (48 in)." in reply.text
+
+
+async def test_stop_of_the_plan_that_a_child_is_too_short_for_is_skipped(ask):
+    stops = [{"title": "TRON", "attractionId": "magic-kingdom--tron-lightcycle-run"}]
+
+    reply = await ask("What next?", partyAges=[4, 35], remainingStops=stops)
+
+    assert "not everyone meets its height limit" in reply.text
+    assert "TRON Lightcycle / Run" not in reply.card_names
+
+
+async def test_ride_with_two_versions_states_both_limits(ask):
+    reply = await ask("Mission Space height?", parkId=ParkId.EPCOT)
+
+    assert "102 cm (40 in)" in reply.text
+    assert "112 cm (44 in)" in reply.text
