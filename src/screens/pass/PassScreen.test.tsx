@@ -172,14 +172,12 @@ describe('restoring', () => {
 
   test('reports a cancelled sign-in', async () => {
     const { passStore } = await openPass();
-    jest
-      .spyOn(passStore, 'restore')
-      .mockResolvedValue({
-        status: 'refused',
-        reason: 'cancelled',
-        purchases: [],
-        isExhaustive: false,
-      });
+    jest.spyOn(passStore, 'restore').mockResolvedValue({
+      status: 'refused',
+      reason: 'cancelled',
+      purchases: [],
+      isExhaustive: false,
+    });
 
     await pressButton('Restore purchases');
 
