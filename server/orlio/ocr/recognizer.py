@@ -23,7 +23,7 @@ FINE_SIDE_PIXELS = 512
 MAX_UPSCALE = 3
 # Recognition time is proportional to the total width of the line images, so each pass has a limit.
 COARSE_BUDGET_PIXELS = 600
-FINE_BUDGET_PIXELS = 900
+FINE_BUDGET_PIXELS = 750
 CLOSE_UP_BUDGET_PIXELS = 150
 CONTEXT_BUDGET_PIXELS = 400
 
@@ -57,7 +57,9 @@ class PriceRecognizer:
         if view.has_clear_price:
             view = view.add_readings(self._read_context(view))
         else:
-            lines = self._read_fine_lines(view) + self._read_close_up_lines(view)
+            lines = self._read_fine_lines(view)
+            if not view.prices:
+                lines += self._read_close_up_lines(view)
             view = self._reread_numbers(view.add_readings(lines), lines)
         return list_candidates(view.prices)
 
@@ -99,7 +101,10 @@ class PriceRecognizer:
         """Detect again, zoomed in on the text, and read all but the known words and codes."""
         left, top, right, bottom = find_text_bounds(view.boxes, view.image.size)
         crop = view.image.crop((left, top, right, bottom))
-        side_pixels = min(FINE_SIDE_PIXELS, MAX_UPSCALE * math.sqrt(crop.width * crop.height))
+        crop_side = math.sqrt(crop.width * crop.height)
+        crop_share = crop_side / math.sqrt(view.image.width * view.image.height)
+        # A smaller crop is detected at a smaller size, which still enlarges its text.
+        side_pixels = min(FINE_SIDE_PIXELS * math.sqrt(crop_share), MAX_UPSCALE * crop_side)
         boxes = [
             replace(box, center_x=box.center_x + left, center_y=box.center_y + top)
             for box in detect_boxes(self._networks, crop, side_pixels)
