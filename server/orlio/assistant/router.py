@@ -1,12 +1,12 @@
 """POST /assistant and POST /assistant/reports."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncGenerator, AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 from datetime import timedelta
-from typing import Annotated
 
 from fastapi import APIRouter, Depends, FastAPI
-from fastapi.sse import EventSourceResponse, ServerSentEvent
+from fastapi.responses import StreamingResponse
+from fastapi.sse import format_sse_event
 
 from orlio.assistant.builtin.responder import preload_languages
 from orlio.assistant.reports import store_report
@@ -17,12 +17,12 @@ from orlio.assistant.schemas import (
     DeltaEvent,
     DoneEvent,
     ErrorEvent,
+    EventData,
     ReportRequest,
     StartEvent,
 )
-from orlio.assistant.service import PreparedAnswer, prepare_answer, stream_answer
+from orlio.assistant.service import prepare_answer, stream_answer
 from orlio.dependencies import InstallIdDep, ServicesDep, SessionDep
-from orlio.errors import ErrorResponse
 from orlio.limits.dependencies import limit_per_install
 
 MAX_REQUEST_BYTES = 256 * 1024
@@ -46,27 +46,40 @@ async def _preload_on_startup(_app: FastAPI) -> AsyncIterator[None]:
 router = APIRouter(prefix="/assistant", tags=["assistant"], lifespan=_preload_on_startup)
 
 
-async def _prepare_answer(
-    request: AssistantRequest, install_id: InstallIdDep, services: ServicesDep
-) -> PreparedAnswer:
-    # As a dependency this runs before the stream starts, so it can still answer with a 429.
-    return await prepare_answer(services, install_id, request)
+class EventStreamResponse(StreamingResponse):
+    """Unlike FastAPI's `EventSourceResponse`, it spends no CPU time on keep-alive tasks."""
+
+    media_type = "text/event-stream"
+
+
+async def _encode_events(events: AsyncGenerator[EventData, None]) -> AsyncIterator[bytes]:
+    async with aclosing(events):
+        async for event in events:
+            yield format_sse_event(
+                event=_EVENT_NAMES[type(event)], data_str=event.model_dump_json()
+            )
 
 
 @router.post(
     "",
-    response_class=EventSourceResponse,
-    responses={200: {"model": AssistantEvent}, 429: {"model": ErrorResponse}},
+    response_class=EventStreamResponse,
+    responses={200: {"model": AssistantEvent}},
     dependencies=[Depends(limit_per_install("assistant", 300, timedelta(minutes=1)))],
     max_body_size=MAX_REQUEST_BYTES,
 )
 async def ask_assistant(
-    prepared: Annotated[PreparedAnswer, Depends(_prepare_answer)], services: ServicesDep
-) -> AsyncIterator[ServerSentEvent]:
-    """Stream `start`, one or more `delta`, at most one `attractions`, then `done` or `error`."""
-    async with aclosing(stream_answer(services, prepared)) as events:
-        async for event in events:
-            yield ServerSentEvent(event=_EVENT_NAMES[type(event)], data=event)
+    request: AssistantRequest, install_id: InstallIdDep, services: ServicesDep
+) -> EventStreamResponse:
+    """Stream `start`, one or more `delta`, at most one `attractions`, then `done` or `error`.
+
+    Past the daily limit, the answer is a 429 with the code `daily_limit_reached`.
+    """
+    prepared = await prepare_answer(services, install_id, request)
+    return EventStreamResponse(
+        _encode_events(stream_answer(services, prepared)),
+        # Both headers keep a reverse proxy from holding the stream back.
+        headers={"Cache-Control": "no-cache", "X-Accel-Buffering": "no"},
+    )
 
 
 @router.post(

@@ -29,6 +29,7 @@ from orlio.assistant.schemas import (
 )
 from orlio.assistant.usage import count_message, refund_message, reserve_model_request
 from orlio.clock import get_park_date
+from orlio.database import open_autocommit_session
 from orlio.errors import DATABASE_ERRORS
 from orlio.services import Services
 from orlio.waits.models import ParkDay
@@ -83,10 +84,15 @@ async def prepare_answer(
     draft = compose_answer(question, request.language, facts)
     today = get_park_date(services.clock.now())
     model_client = services.model_client if request.is_model_allowed else None
-    async with services.session_factory.begin() as session:
+    async with open_autocommit_session(services.session_factory) as session:
         remaining_message_count = await count_message(session, install_id, today)
         model_limit = services.settings.llm_daily_request_limit
-        if model_client and not await reserve_model_request(session, today, model_limit):
+        try:
+            if model_client and not await reserve_model_request(session, today, model_limit):
+                model_client = None
+        except DATABASE_ERRORS as error:
+            # The message is already counted, so it gets the built-in answer.
+            logger.error("model_budget_unavailable", error_type=type(error).__name__)
             model_client = None
     return PreparedAnswer(
         request,

@@ -1,5 +1,7 @@
 """Chooses the answer for a question's intent."""
 
+from datetime import date
+
 from orlio.assistant.builtin.answer import Answer
 from orlio.assistant.builtin.attractions import (
     answer_retired_attraction,
@@ -88,3 +90,4 @@ def preload_languages() -> None:
         parse_question("?", language, park_id=None)
         load_templates(language)
         load_tips(language)
+        Translator(language).format_day(date.max, today=date.min)

@@ -108,6 +108,11 @@ def create_model_client(settings: Settings) -> ModelClient | None:
     if settings.llm_base_url is None or settings.llm_model is None:
         return None
     api_key = settings.llm_api_key.get_secret_value() if settings.llm_api_key else NO_API_KEY
-    # The built-in responder is the retry.
-    sdk = openai.AsyncOpenAI(base_url=settings.llm_base_url, api_key=api_key, max_retries=0)
+    sdk = openai.AsyncOpenAI(
+        base_url=settings.llm_base_url,
+        api_key=api_key,
+        max_retries=0,  # The built-in responder is the retry.
+        # With hundreds of streams, the default transport takes twice the CPU time.
+        http_client=openai.DefaultAioHttpClient(),
+    )
     return ModelClient(sdk, settings.llm_model)
