@@ -10,7 +10,7 @@ export const AGE_RULE: NumberRule = { min: 0, max: 120, maxFractionDigits: 0 };
 /** Each range lies within the limits of `POST /assistant`. */
 export const HEIGHT_RANGES = { cm: { min: 50, max: 220 }, in: { min: 20, max: 86 } } as const;
 
-const CENTIMETERS_PER_INCH = 2.54;
+export const CENTIMETERS_PER_INCH = 2.54;
 const ANY_NUMBER_RULE: NumberRule = { min: 0, max: 999, maxFractionDigits: 3 };
 
 const FEET_AND_INCHES = /^(\d)\s*(?:ft|feet|['’′])\s*(?:(\d{1,2}(?:\.\d)?)\s*(?:in|["”]|′′)?)?$/;

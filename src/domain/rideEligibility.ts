@@ -1,6 +1,6 @@
 import type { Attraction } from './attractions';
+import { CENTIMETERS_PER_INCH } from './party';
 
-const CENTIMETERS_PER_INCH = 2.54;
 /** The 5th percentile of stature at 13 years (CDC 2000), which clears every ride's minimum. */
 const TEENAGER = { minAge: 13, minHeightCm: 143.6 };
 

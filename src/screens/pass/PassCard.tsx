@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 import { Illustration } from '../../components/artwork/Illustration';
 import { Badge } from '../../components/Badge';
+import { DashedDivider } from '../../components/DashedDivider';
 import { Text } from '../../components/Text';
 import { Title } from '../../components/Title';
 import type { Entitlement } from '../../domain/entitlement';
@@ -37,7 +37,6 @@ export interface PassCardProps {
 export function PassCard({ entitlement }: PassCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const { state } = entitlement;
 
@@ -51,18 +50,7 @@ export function PassCard({ entitlement }: PassCardProps): ReactNode {
       </View>
       <Illustration name="skylineNight" width="100%" height={isCompact ? 150 : 190} />
       <View style={styles.stub}>
-        <Svg aria-hidden width="100%" height={2}>
-          <Line
-            x1={0}
-            x2="100%"
-            y1={1}
-            y2={1}
-            stroke={colors.brandLabel}
-            strokeOpacity={0.5}
-            strokeWidth={1.5}
-            strokeDasharray="4 5"
-          />
-        </Svg>
+        <DashedDivider color="brandLabel" />
         <View style={styles.fields}>
           <StubFields entitlement={entitlement} />
         </View>
@@ -172,7 +160,8 @@ const useStyles = createUseStyles(({ colors }) => ({
     justifyContent: 'space-between',
     gap: spacing.md,
     paddingHorizontal: 22,
-    paddingVertical: 11,
+    paddingTop: 6,
+    paddingBottom: 11,
   },
   field: { flexShrink: 1, gap: 2 },
   trailingField: { alignItems: 'flex-end' },
@@ -186,7 +175,7 @@ const useStyles = createUseStyles(({ colors }) => ({
   },
   notch: {
     position: 'absolute',
-    top: 1 - NOTCH_SIZE / 2,
+    top: 4 - NOTCH_SIZE / 2,
     width: NOTCH_SIZE,
     height: NOTCH_SIZE,
     borderRadius: radii.pill,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Amount } from '../../../components/Amount';
+import { DashedDivider } from '../../../components/DashedDivider';
 import { SampleDataBadge } from '../../../components/SampleDataBadge';
 import { Text } from '../../../components/Text';
 import type { Surcharge } from '../../../domain/feeRules';
@@ -15,7 +16,7 @@ import { createUseStyles } from '../../../theme/useTheme';
 import { LargeAmount } from '../LargeAmount';
 import { usePriceTexts } from '../usePriceTexts';
 import { useRateOrigin } from '../useRateOrigin';
-import { DashedDivider, SerratedEdge } from './ReceiptDecorations';
+import { SerratedEdge } from './ReceiptDecorations';
 
 export interface ReceiptProps {
   input: PriceInput;
