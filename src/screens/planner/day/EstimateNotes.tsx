@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DayEstimate } from '../../../api/plannerApi';
+import { SampleDataBadge } from '../../../components/SampleDataBadge';
 import { Text } from '../../../components/Text';
 import type { TripDay } from '../../../domain/trip';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -57,7 +58,8 @@ export function EstimateNotes({ day, estimate }: EstimateNotesProps): ReactNode 
           </Text>
         </View>
       )}
-      <FeedCredit attribution={estimate.attribution} isSample={estimate.isSample} />
+      {estimate.isSample && <SampleDataBadge />}
+      {estimate.attribution && <FeedCredit attribution={estimate.attribution} />}
     </View>
   );
 }
