@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressButton, renderApp, restartApp } from '../renderApp';
+import { pressStoreButton } from '../support/pressStoreButton';
 
 test('9. Pass purchase: active for 30 days after a restart, then expired without renewal', async () => {
   const services = await renderApp({ tab: 'Settings' });
   await pressButton(/^Trip Pass,/);
-  await pressButton('Get Trip Pass · R$49.90');
+  await pressStoreButton('Get Trip Pass · R$49.90');
   await screen.findByText('Active');
 
   await restartApp(services, 'Settings');

@@ -5,6 +5,7 @@ import { createConversationEntries } from '../../../test/fixtures/parks';
 import { createPassEntry } from '../../../test/fixtures/purchases';
 import { createDay, createTripEntries } from '../../../test/fixtures/trips';
 import { pressButton, pressByRole, renderApp } from '../../../test/renderApp';
+import { pressStoreButton } from '../../../test/support/pressStoreButton';
 import { findRow, openBreakdown } from '../../../test/support/priceActions';
 import { renderParking } from '../../../test/support/renderParking';
 
@@ -32,7 +33,7 @@ test.each([
   async (feature, entries, expectedText) => {
     await renderApp({ entries: { ...entries, ...createPassEntry(TEST_NOW, 31) } });
     await pressButton(UNLOCK_LABEL);
-    await pressButton(/^Get Trip Pass · /);
+    await pressStoreButton(/^Get Trip Pass · /);
 
     await pressButton(feature);
 

@@ -3,6 +3,7 @@ import { createTestServices, TEST_NOW } from '../../../test/createTestServices';
 import type { FakeStoreBehavior } from '../../../test/FakePassStore';
 import { createPassEntry } from '../../../test/fixtures/purchases';
 import { pressButton, renderApp } from '../../../test/renderApp';
+import { pressStoreButton } from '../../../test/support/pressStoreButton';
 
 const BUY_LABEL = 'Get Trip Pass · R$49.90';
 const EXTEND_LABEL = 'Add 30 days · R$49.90';
@@ -58,7 +59,7 @@ describe('buying', () => {
     const { passStore } = await openPass();
     passStore.buy = () => new Promise(() => {});
 
-    await pressButton(BUY_LABEL);
+    await pressStoreButton(BUY_LABEL);
 
     expect(await screen.findByRole('button', { name: 'Waiting for the store…' })).toBeDisabled();
   });
@@ -67,8 +68,10 @@ describe('buying', () => {
     const { passStore } = await openPass();
     const button = await screen.findByRole('button', { name: BUY_LABEL });
 
-    fireEvent.press(button);
-    fireEvent.press(button);
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
     await screen.findByRole('button', { name: EXTEND_LABEL });
 
     expect(passStore.purchases).toHaveLength(1);
@@ -81,7 +84,7 @@ describe('buying', () => {
   ] as const)('a %s purchase shows "%s" and no pass', async (behavior, expectedText) => {
     await openPass({ behavior });
 
-    await pressButton(BUY_LABEL);
+    await pressStoreButton(BUY_LABEL);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(screen.queryByText('Active')).toBeNull();
@@ -91,7 +94,7 @@ describe('buying', () => {
     await openPass({ passAgeInDays: 20 });
     await screen.findByText('Extends your pass to Apr 25, 2027');
 
-    await pressButton(EXTEND_LABEL);
+    await pressStoreButton(EXTEND_LABEL);
 
     expect(await screen.findByText('40 days left')).toBeOnTheScreen();
   });
@@ -99,7 +102,7 @@ describe('buying', () => {
   test('with three passes held, names the date of the next purchase', async () => {
     await openPass({ behavior: 'limit_reached', passAgeInDays: 0 });
 
-    await pressButton(EXTEND_LABEL);
+    await pressStoreButton(EXTEND_LABEL);
 
     expect(
       await screen.findByText(/next one when your pass ends, on Apr 15, 2027/),
@@ -110,7 +113,7 @@ describe('buying', () => {
 describe('waiting for approval', () => {
   async function requestApproval() {
     const services = await openPass({ behavior: 'pending' });
-    await pressButton(BUY_LABEL);
+    await pressStoreButton(BUY_LABEL);
     await screen.findByRole('heading', { name: 'Waiting for approval' });
     return services;
   }
@@ -118,7 +121,7 @@ describe('waiting for approval', () => {
   test('an approval activates the pass without a tap', async () => {
     const { passStore } = await requestApproval();
 
-    act(() => passStore.approvePendingPurchases());
+    await act(async () => passStore.approvePendingPurchases());
 
     expect(await screen.findByText('30 days left')).toBeOnTheScreen();
   });
@@ -128,7 +131,7 @@ describe('waiting for approval', () => {
     act(() => foregroundState.setValue(false));
     passStore.approvePendingPurchases();
 
-    act(() => foregroundState.setValue(true));
+    await act(async () => foregroundState.setValue(true));
 
     expect(await screen.findByText('30 days left')).toBeOnTheScreen();
   });
@@ -146,9 +149,9 @@ describe('waiting for approval', () => {
     jest
       .spyOn(passStore, 'buy')
       .mockResolvedValueOnce({ status: 'pending', purchases: [], isExhaustive: false });
-    await pressButton(BUY_LABEL);
+    await pressStoreButton(BUY_LABEL);
 
-    await pressButton('Send a new request');
+    await pressStoreButton('Send a new request');
 
     expect(await screen.findByText('30 days left')).toBeOnTheScreen();
   });
@@ -165,7 +168,7 @@ describe('restoring', () => {
     passStore.addPurchase(status);
     act(() => passStore.advanceClock(dayCount));
 
-    await pressButton('Restore purchases');
+    await pressStoreButton('Restore purchases');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
@@ -179,7 +182,7 @@ describe('restoring', () => {
       isExhaustive: false,
     });
 
-    await pressButton('Restore purchases');
+    await pressStoreButton('Restore purchases');
 
     expect(await screen.findByText('Restore cancelled')).toBeOnTheScreen();
   });
@@ -189,7 +192,7 @@ describe('restoring', () => {
     await screen.findByRole('button', { name: EXTEND_LABEL });
     passStore.behavior = 'unavailable';
 
-    await pressButton('Restore purchases');
+    await pressStoreButton('Restore purchases');
 
     expect(await screen.findByText('Can’t reach the store')).toBeOnTheScreen();
     expect(screen.getByText('28 days left')).toBeOnTheScreen();
