@@ -58,3 +58,11 @@ it('ignores a response that is older than the current one', () => {
 
   expect(updateSnapshot(current, createParkWaits('18:00:00'), toMs('18:01:01'))).toBe(current);
 });
+
+it('stops reporting a park as closed once that report is old', () => {
+  const closed: ParkWaits = { ...createParkWaits('03:00:00'), asOf: null, parkStatus: 'closed' };
+
+  const snapshot = updateSnapshot(undefined, closed, toMs('03:00:00'));
+
+  expect(getCurrentWaits(snapshot, toMs('14:00:00')).parkStatus).toBe('unknown');
+});

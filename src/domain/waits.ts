@@ -33,7 +33,7 @@ export function updateSnapshot(
   nowMs: number,
 ): WaitSnapshot {
   if (parkWaits.asOf === null) {
-    return { parkWaits, expiresAtMs: 0 };
+    return { parkWaits, expiresAtMs: nowMs + MAX_LIVE_AGE_MS };
   }
   const asOfMs = Date.parse(parkWaits.asOf);
   const previousAsOfMs = Date.parse(previous?.parkWaits.asOf ?? '');
@@ -46,10 +46,10 @@ export function updateSnapshot(
   return { parkWaits, expiresAtMs: (isClockPlausible ? asOfMs : nowMs) + MAX_LIVE_AGE_MS };
 }
 
-/** Returns the snapshot's waits, without their rows and stamp once they are no longer live. */
+/** Returns the snapshot's waits, without rows, stamp or park status once they are no longer live. */
 export function getCurrentWaits(snapshot: WaitSnapshot, nowMs: number): ParkWaits {
   const { parkWaits, expiresAtMs } = snapshot;
-  return parkWaits.asOf === null || nowMs <= expiresAtMs
+  return nowMs <= expiresAtMs
     ? parkWaits
     : { ...parkWaits, asOf: null, parkStatus: 'unknown', waits: [] };
 }

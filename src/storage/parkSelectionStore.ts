@@ -34,11 +34,13 @@ export interface ParkSelectionState {
   choice: ParkChoice | null;
   /** Held in memory only: the user's position is never stored. */
   detectedParkId: ParkId | null;
+  hasCheckedLocation: boolean;
   /** Stops following the location. */
   choosePark: (parkId: ParkId | null) => void;
   followLocation: () => void;
   /** Applies a location check. Without a usable fix, a recent detection stays in force. */
   applyFix: (fix: LocationFix | null) => void;
+  expireDetection: () => void;
   clearDetection: () => void;
 }
 
@@ -55,7 +57,7 @@ export function createParkSelectionStore({
 }): StoreApi<ParkSelectionState> {
   let detectedAtMs = 0;
 
-  const store = createStore<ParkSelectionState>(setState => {
+  const store = createStore<ParkSelectionState>((setState, getState) => {
     function saveChoice(choice: ParkChoice): void {
       setState({ choice });
       void records.writeRecord(parkChoiceRecordType, choice);
@@ -64,18 +66,23 @@ export function createParkSelectionStore({
     return {
       choice: null,
       detectedParkId: null,
+      hasCheckedLocation: false,
       choosePark: chosenParkId => saveChoice({ isFollowingLocation: false, chosenParkId }),
       followLocation: () => saveChoice(DEFAULT_CHOICE),
       applyFix: fix => {
-        const nowMs = clock.getNow().getTime();
         if (fix && fix.accuracyM <= MAX_USABLE_ACCURACY_M) {
-          detectedAtMs = nowMs;
+          detectedAtMs = clock.getNow().getTime();
           setState({ detectedParkId: findParkAt(fix) });
-        } else if (nowMs - detectedAtMs > MAX_DETECTION_AGE_MS) {
+        }
+        getState().expireDetection();
+        setState({ hasCheckedLocation: true });
+      },
+      expireDetection: () => {
+        if (clock.getNow().getTime() - detectedAtMs > MAX_DETECTION_AGE_MS) {
           setState({ detectedParkId: null });
         }
       },
-      clearDetection: () => setState({ detectedParkId: null }),
+      clearDetection: () => setState({ detectedParkId: null, hasCheckedLocation: false }),
     };
   });
 

@@ -12,7 +12,7 @@ import { AssistantWelcome } from './AssistantWelcome';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { QuickPromptRow } from './QuickPromptRow';
-import { useConversationState } from './useAssistant';
+import { useConversationState, useRemainingQuestionCount } from './useAssistant';
 
 export function AssistantSegment(): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +21,7 @@ export function AssistantSegment(): ReactNode {
   const loadConversation = useConversationState(state => state.loadConversation);
   const isOnline = useIsOnline();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const canAsk = useRemainingQuestionCount() !== 0 && isOnline;
 
   if (status === 'loading') {
     return null;
@@ -53,7 +54,7 @@ export function AssistantSegment(): ReactNode {
       )}
       {hasMessages ? <MessageList /> : <AssistantWelcome />}
       <View style={styles.footer}>
-        {hasMessages && !isKeyboardVisible && <QuickPromptRow />}
+        {hasMessages && canAsk && !isKeyboardVisible && <QuickPromptRow />}
         <Composer />
       </View>
     </>

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { createUseStyles } from '../../theme/useTheme';
 import { ParkPromptCard } from '../parks/ParkPromptCard';
@@ -23,6 +24,7 @@ export function AssistantWelcome(): ReactNode {
   const availability = useAvailability();
   const prompts = useQuickPrompts().slice(0, TILE_COUNT);
   const { askQuestion } = useQuestionActions();
+  const isShortScreen = useIsShortScreen();
   const isDisabled = availability !== 'available';
 
   return (
@@ -39,7 +41,7 @@ export function AssistantWelcome(): ReactNode {
             disabled={isDisabled}
             style={[styles.tile, isDisabled && styles.disabled]}
             onPress={() => askQuestion({ text, isQuickPrompt: true })}>
-            <IconTile icon={icon} size={44} />
+            {!isShortScreen && <IconTile icon={icon} size={44} />}
             <View style={styles.tileTexts}>
               <Text variant="titleDense">{text}</Text>
               <Text variant="caption" color="textSecondary">

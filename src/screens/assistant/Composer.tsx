@@ -89,6 +89,7 @@ export function Composer(): ReactNode {
       <View style={[styles.field, isBlocked ? styles.blockedField : styles.raisedField]}>
         <TextInput
           multiline
+          // Makes the return key send instead of adding a line.
           blurOnSubmit
           ref={inputRef}
           aria-label={t('assistant.input.label')}
@@ -151,9 +152,7 @@ const useStyles = createUseStyles(({ colors, typography }) => ({
     minHeight: MIN_TOUCH_TARGET,
     maxHeight: 124,
     paddingHorizontal: 0,
-    // iOS ignores `paddingVertical` on a multiline input.
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.md,
     color: colors.textPrimary,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ParkEmblem } from '../../components/artwork/ParkEmblem';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -10,12 +10,11 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { ParkId } from '../../domain/parks';
 import { getParkTimeOfDay } from '../../domain/parks';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useNow } from '../../hooks/useNow';
 import { useSetting } from '../../hooks/useSettings';
 import { useParkName } from '../../i18n/useParkName';
 import { MIN_TOUCH_TARGET, spacing } from '../../theme/tokens';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 function getDayPeriod(time: Date): 'morning' | 'afternoon' | 'evening' {
   const timeOfDay = getParkTimeOfDay(time);
@@ -30,19 +29,21 @@ export function GreetingCard({ parkId }: { parkId: ParkId }): ReactNode {
   const navigation = useNavigation();
   const getParkName = useParkName();
   const ages = useSetting('partyAges');
-  const isNarrowScreen = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrowScreen = useIsNarrowScreen();
+  // A park's name in katakana does not fit on one line at the larger size.
+  const isTitleSmall = useSetting('language') === 'ja' || isNarrowScreen;
   const otherAges = ages.slice(0, -1).join(t('parks.listSeparator'));
   const ageList = otherAges
     ? t('parks.listEnd', { others: otherAges, last: ages.at(-1) })
     : ages[0];
 
   return (
-    <Card tone={parkId} style={styles.card}>
+    <Card tone={parkId} style={[styles.card, !isNarrowScreen && styles.tallCard]}>
       <View style={styles.texts}>
         <Text variant="overline" tone={parkId}>
           {t(`assistant.greeting.${getDayPeriod(useNow())}`)}
         </Text>
-        <Text role="heading" variant="titleLarge">
+        <Text role="heading" variant={isTitleSmall ? 'titleMedium' : 'titleLarge'}>
           {t('assistant.greeting.title', { park: getParkName(parkId) })}
         </Text>
         <Touchable style={styles.party} onPress={() => navigation.navigate('Party')}>
@@ -61,12 +62,12 @@ export function GreetingCard({ parkId }: { parkId: ParkId }): ReactNode {
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 170,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.screen,
   },
+  tallCard: { minHeight: 170 },
   texts: { flex: 1, gap: 6 },
   party: {
     minHeight: MIN_TOUCH_TARGET,

@@ -122,6 +122,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     flexBasis: '40%',
     gap: 10,
     padding: 10,
+    paddingRight: spacing.xs,
     borderRadius: radii.card,
     borderWidth: 2,
     borderColor: 'transparent',

@@ -16,9 +16,16 @@ export function ParkPromptCard(): ReactNode {
   const { openParkPicker } = useParksActions();
   const { status, requestPermission, openSettings } = usePermission('location');
   const followLocation = useParkSelection(state => state.followLocation);
-  const isSearching = useIsFollowingLocation() && status === 'granted';
+  const hasCheckedLocation = useParkSelection(state => state.hasCheckedLocation);
+  const isSearching = (useIsFollowingLocation() && status === 'granted') || status === 'loading';
   const isDenied = status === 'denied';
-  const permittedMessage = t(isSearching ? 'parks.prompt.notFound' : 'parks.prompt.undetermined');
+
+  function getMessage(): string {
+    if (isSearching) {
+      return t(hasCheckedLocation ? 'parks.prompt.notFound' : 'parks.prompt.searching');
+    }
+    return t(isDenied ? 'parks.prompt.denied' : 'parks.prompt.undetermined');
+  }
 
   function enableLocation(): void {
     followLocation();
@@ -34,7 +41,7 @@ export function ParkPromptCard(): ReactNode {
       icon={isDenied ? MapPinOff : MapPin}
       tone={isDenied ? 'warning' : 'primary'}
       title={t('parks.prompt.title')}>
-      <Text color="textSecondary">{isDenied ? t('parks.prompt.denied') : permittedMessage}</Text>
+      <Text color="textSecondary">{getMessage()}</Text>
       <ButtonRow>
         <Button isSmall label={t('parks.picker.title')} onPress={openParkPicker} />
         {!isSearching && (

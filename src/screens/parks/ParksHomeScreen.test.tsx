@@ -81,6 +81,17 @@ describe('park chip', () => {
     expect(await findChip('You’re here')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['before the first fix', null, /^Looking for your park/],
+    ['outside every park', { lat: 28.47, lng: -81.3 }, /^We haven’t found you in a park/],
+  ])('explains the missing park %s', async (_, position, expectedMessage) => {
+    services.location.setPosition(position);
+
+    await launchWithPass();
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
   it('stops waiting for a fix when another tab opens', async () => {
     services.location.setPosition(null);
     await launchWithPass();

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Title } from '../../components/Title';
 import { useEntitlement } from '../../hooks/useEntitlement';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { ParksStackParamList } from '../../navigation/routes/parksRoutes';
 import { PARKS_SEGMENTS } from '../../navigation/routes/parksRoutes';
 import { spacing } from '../../theme/tokens';
@@ -38,6 +39,7 @@ export function ParksHomeScreen({
   const segment = route.params?.segment ?? 'assistant';
   const entitlement = useEntitlement();
   const isLocked = entitlement !== null && entitlement.state !== 'active';
+  const isNarrowScreen = useIsNarrowScreen();
   const [isPickingPark, setIsPickingPark] = useState(false);
   const [openRide, setOpenRide] = useState<RideReference | null>(null);
   const actions = useMemo<ParksActions>(
@@ -55,14 +57,16 @@ export function ParksHomeScreen({
       <Screen hasTabBar isScrollable={false}>
         <View style={styles.header}>
           <View style={styles.titleRow}>
-            <Title variant="headline">{t('common.tabs.Parks')}</Title>
+            <Title variant={isNarrowScreen ? 'titleLarge' : 'headline'}>
+              {t('common.tabs.Parks')}
+            </Title>
             <ParkChip onPress={actions.openParkPicker} />
           </View>
           <SegmentedControl
             segments={PARKS_SEGMENTS.map(value => ({
               value,
               label: t(`parks.segments.${value}`),
-              icon: isLocked ? Lock : undefined,
+              icon: isLocked && !isNarrowScreen ? Lock : undefined,
             }))}
             value={segment}
             onChange={actions.selectSegment}

@@ -26,7 +26,8 @@ export function useIsFollowingLocation(): boolean {
 
 /** Checks the geofences each minute while the screen is visible. It never prompts. */
 export function useParkDetection(): void {
-  const { applyFix, clearDetection } = useSessionResource(createParkSelectionStore).getState();
+  const { applyFix, clearDetection, expireDetection } =
+    useSessionResource(createParkSelectionStore).getState();
   const isPermitted = usePermission('location').status === 'granted';
   const isFollowing = useIsFollowingLocation() && isPermitted;
   const isFocused = useIsFocused();
@@ -44,12 +45,12 @@ export function useParkDetection(): void {
     const detectPark = async (): Promise<void> =>
       applyFix(await getFreshFix(abortController.signal));
     // A detection from before a long absence expires now, not after the wait for a fix.
-    applyFix(null);
+    expireDetection();
     void detectPark();
     const timer = setInterval(detectPark, DETECTION_INTERVAL_MS);
     return () => {
       clearInterval(timer);
       abortController.abort();
     };
-  }, [applyFix, clearDetection, getFreshFix, isFollowing, isVisible]);
+  }, [applyFix, clearDetection, expireDetection, getFreshFix, isFollowing, isVisible]);
 }

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useAttractions } from '../../hooks/useAttractions';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAvailability, useQuestionActions } from '../assistant/useAssistant';
 import type { RideReference } from '../parks/ParksActions';
 import { useParksActions } from '../parks/ParksActions';
@@ -45,6 +46,7 @@ function RideDetails({ ride, isOpen, onClose }: RideDetailsProps): ReactNode {
   const isShow = attraction?.kind === 'show';
   const canAsk = useAvailability() === 'available';
   const { askQuestion } = useQuestionActions();
+  const isShortScreen = useIsShortScreen();
   const [isAddingToPlan, setIsAddingToPlan] = useState(false);
   const category = attraction && t(`waits.categories.${attraction.category}`);
 
@@ -75,13 +77,19 @@ function RideDetails({ ride, isOpen, onClose }: RideDetailsProps): ReactNode {
         footer={
           <ButtonRow>
             <Button
+              isSmall={isShortScreen}
               variant="outlined"
               icon={MessageCircle}
               label={t('waits.ride.ask')}
               isDisabled={!canAsk}
               onPress={askAboutRide}
             />
-            <Button icon={Plus} label={t('waits.ride.addToPlan')} onPress={addToPlan} />
+            <Button
+              isSmall={isShortScreen}
+              icon={Plus}
+              label={t('waits.ride.addToPlan')}
+              onPress={addToPlan}
+            />
           </ButtonRow>
         }>
         <RideWaits parkId={parkId} attractionId={attractionId} isShow={isShow}>
