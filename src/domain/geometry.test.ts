@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { createPolygonPredicate, getDistanceMeters, isPointInPolygon } from './geometry';
+import {
+  createPolygonPredicate,
+  findNearestBoundaryPoint,
+  getDistanceMeters,
+  isPointInPolygon,
+} from './geometry';
 
 const propertyOptions = { seed: 20270111, numRuns: 500 };
 const coordinates = fc.record({
@@ -24,6 +29,22 @@ describe('getDistanceMeters', () => {
       }),
       propertyOptions,
     );
+  });
+});
+
+describe('findNearestBoundaryPoint', () => {
+  const closedTriangle = [
+    [0, 0],
+    [0, 4],
+    [4, 0],
+    [0, 0],
+  ] as const;
+
+  test.each([
+    ['the foot of the perpendicular on an edge', { lat: -1, lng: 1 }, { lat: 0, lng: 1 }],
+    ['a vertex', { lat: -1, lng: 6 }, { lat: 0, lng: 4 }],
+  ])('finds %s', (_, point, expected) => {
+    expect(findNearestBoundaryPoint(point, closedTriangle)).toEqual(expected);
   });
 });
 

@@ -38,6 +38,26 @@ export function getBounds(ring: Ring): { southWest: Coordinates; northEast: Coor
   return { southWest, northEast };
 }
 
+/** Returns the point on the boundary of `ring` nearest to `point`, on a locally flat Earth. */
+export function findNearestBoundaryPoint(point: Coordinates, ring: Ring): Coordinates {
+  const longitudeScale = Math.cos(toRadians(point.lat));
+  let nearest = { point, distance: Infinity };
+  ring.forEach(([startLat, startLng], index) => {
+    const [endLat, endLng] = ring[(index + 1) % ring.length] ?? [startLat, startLng];
+    const start = { x: (startLng - point.lng) * longitudeScale, y: startLat - point.lat };
+    const edge = { x: (endLng - startLng) * longitudeScale, y: endLat - startLat };
+    // The closing edge of a closed ring has no length.
+    const projection = -(start.x * edge.x + start.y * edge.y) / (edge.x ** 2 + edge.y ** 2) || 0;
+    const fraction = Math.min(1, Math.max(0, projection));
+    const distance = Math.hypot(start.x + fraction * edge.x, start.y + fraction * edge.y);
+    if (distance < nearest.distance) {
+      const lat = startLat + fraction * (endLat - startLat);
+      nearest = { point: { lat, lng: startLng + fraction * (endLng - startLng) }, distance };
+    }
+  });
+  return nearest.point;
+}
+
 function toClosedGeoJsonRing(ring: Ring): number[][] {
   return [...ring, ...ring.slice(0, 1)].map(([lat, lng]) => [lng, lat]);
 }

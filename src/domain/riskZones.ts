@@ -1,4 +1,10 @@
-import { createPolygonPredicate, type Coordinates, type Ring } from './geometry';
+import {
+  createPolygonPredicate,
+  findNearestBoundaryPoint,
+  getDistanceMeters,
+  type Coordinates,
+  type Ring,
+} from './geometry';
 
 export type RiskLevel = 'elevated' | 'high';
 
@@ -47,4 +53,28 @@ export function createZoneChecker(zones: readonly RiskZone[]): (point: Coordinat
       ? { status: match.zone.level, zone: match.zone }
       : { status: 'unflagged', zone: null };
   };
+}
+
+export interface ZoneDistance {
+  zone: RiskZone;
+  /** The distance to the zone's outline, or 0 inside the zone. */
+  distanceM: number;
+}
+
+/** Returns `zones` from the nearest to `point` to the farthest. */
+export function rankZonesByDistance(
+  zones: readonly RiskZone[],
+  point: Coordinates,
+): ZoneDistance[] {
+  return zones
+    .map(zone => {
+      const isInside = createPolygonPredicate(zone.polygon, zone.holes)(point);
+      return {
+        zone,
+        distanceM: isInside
+          ? 0
+          : getDistanceMeters(point, findNearestBoundaryPoint(point, zone.polygon)),
+      };
+    })
+    .sort((first, second) => first.distanceM - second.distanceM);
 }

@@ -13,15 +13,18 @@ import type { MapCamera, MapViewProps } from './map';
 
 const CAMERA_ANIMATION_MS = 350;
 const TILE_SIZE = 256;
+/** Keeps the attribution clear of rounded corners. */
+const SIDE_PADDING = 8;
 
 function toNativeCamera({ center, zoom }: MapCamera): Camera {
   return { center: toLatLng(center), zoom, heading: 0, pitch: 0 };
 }
 
 function toMapCamera(region: Region, mapWidth: number): MapCamera {
+  const regionWidth = mapWidth - 2 * SIDE_PADDING;
   return {
     center: { lat: region.latitude, lng: region.longitude },
-    zoom: Math.log2((360 * mapWidth) / (TILE_SIZE * region.longitudeDelta)),
+    zoom: Math.log2((360 * regionWidth) / (TILE_SIZE * region.longitudeDelta)),
   };
 }
 
@@ -56,7 +59,7 @@ export function GoogleMapView(props: MapViewProps): ReactElement {
       targetCameraRef.current = currentCamera;
     }
     // Before the map is ready, the SDK reports its default position instead of `camera`.
-    if (isReady) {
+    if (isReady || isGesture) {
       props.onCenterChange?.(currentCamera.center);
     }
   }
@@ -76,7 +79,7 @@ export function GoogleMapView(props: MapViewProps): ReactElement {
       accessibilityLabel={props.accessibilityLabel}
       customMapStyle={mapStyle}
       initialCamera={toNativeCamera(camera)}
-      mapPadding={{ ...padding, left: 0, right: 0 }}
+      mapPadding={{ ...padding, left: SIDE_PADDING, right: SIDE_PADDING }}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}

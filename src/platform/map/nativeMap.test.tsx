@@ -51,7 +51,7 @@ const defaultProps = {
 function renderReadyMap(props = {}) {
   render(<GoogleMapView {...defaultProps} {...props} />);
   const map = screen.UNSAFE_getByType(MapView);
-  act(() => map.props.onLayout({ nativeEvent: { layout: { width: 256 } } }));
+  act(() => map.props.onLayout({ nativeEvent: { layout: { width: 272 } } }));
   act(() => map.props.onMapReady());
   return map;
 }

@@ -48,6 +48,14 @@ describe('the location permission', () => {
     expect(await screen.findByText('You’re in a high-risk area')).toBeVisible();
   });
 
+  test('is requested by the recentre button while a spot is saved', async () => {
+    await renderParking({ permission: 'undetermined', position: unflagged, spot: {} });
+
+    await pressButton('Center on my location');
+
+    expect(await screen.findByText('Your car · 440 m')).toBeVisible();
+  });
+
   test('is requested by "I parked here", which then continues', async () => {
     await renderParking({ permission: 'undetermined', position: highZone });
 

@@ -40,6 +40,7 @@ export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'
     onTimeout: () => openPin('timeout', lastKnownFix),
   });
   const hasZones = riskZones.zones.length > 0;
+  const isRequestable = permission.status === 'undetermined';
   const status = getParkingStatus(permission.status, location, riskZones);
 
   const openZone = useCallback(
@@ -80,11 +81,13 @@ export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'
           {hasZones && (
             <MapButton icon={List} label={t('parking.zones.title')} onPress={openZoneList} />
           )}
-          {fix && (
+          {(fix || isRequestable) && (
             <MapButton
               icon={LocateFixed}
               label={t('parking.map.recenter')}
-              onPress={() => setCamera(getCloseUpCamera(fix))}
+              onPress={() =>
+                fix ? setCamera(getCloseUpCamera(fix)) : permission.requestPermission()
+              }
             />
           )}
         </>

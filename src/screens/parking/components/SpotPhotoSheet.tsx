@@ -25,7 +25,7 @@ export function SpotPhotoSheet({ isOpen, onClose }: SpotPhotoSheetProps): ReactN
   return (
     <PhotoCaptureSheet
       isOpen={isOpen}
-      title={t('parking.checklist.items.photo')}
+      title={t('parking.photo.label')}
       onCapture={savePhoto}
       onClose={onClose}
     />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Divider } from '../../../components/Divider';
@@ -7,10 +8,15 @@ import { ListItem } from '../../../components/ListItem';
 import { Sheet } from '../../../components/sheet/Sheet';
 import type { LocationFix } from '../../../domain/locationFix';
 import type { RiskZone } from '../../../domain/riskZones';
+import { rankZonesByDistance } from '../../../domain/riskZones';
 import { useDistanceFormat } from '../hooks/useDistanceFormat';
 import { useRiskZones } from '../hooks/useRiskZones';
-import { getLabelPosition, sortZonesByDistance } from '../map/zoneLabels';
 import { RISK_APPEARANCE } from './RiskBadge';
+
+interface ZoneRow {
+  zone: RiskZone;
+  distanceM: number | null;
+}
 
 interface ZoneListProps {
   fix: LocationFix | null;
@@ -35,24 +41,35 @@ export function ZoneListSheet({ isOpen, onClose, ...listProps }: ZoneListSheetPr
 function ZoneList({ fix, onSelect }: ZoneListProps): ReactNode {
   const { t } = useTranslation();
   const { zones } = useRiskZones();
-  const { formatDistanceFrom } = useDistanceFormat();
+  const { formatLength } = useDistanceFormat();
+  // The position at opening, so that rows do not reorder under the user's finger.
+  const [origin] = useState(fix);
+  const rows = useMemo(
+    () =>
+      origin ? rankZonesByDistance(zones, origin) : zones.map(zone => ({ zone, distanceM: null })),
+    [zones, origin],
+  );
 
-  function getSubtitle(zone: RiskZone): string {
+  function getSubtitle({ zone, distanceM }: ZoneRow): string {
     const level = t(`parking.level.${zone.level}`);
-    return fix ? `${level} · ${formatDistanceFrom(fix, getLabelPosition(zone))}` : level;
+    if (distanceM === null) {
+      return level;
+    }
+    return `${level} · ${distanceM === 0 ? t('parking.zones.inside') : formatLength(distanceM)}`;
   }
 
   return (
-    <FlatList
-      data={fix ? sortZonesByDistance(zones, fix) : zones}
+    <FlatList<ZoneRow>
+      data={rows}
+      keyExtractor={({ zone }) => zone.id}
       ItemSeparatorComponent={Divider}
-      renderItem={({ item: zone }) => (
+      renderItem={({ item: row }) => (
         <ListItem
           hasChevron
-          leading={<IconTile {...RISK_APPEARANCE[zone.level]} />}
-          title={zone.name}
-          subtitle={getSubtitle(zone)}
-          onPress={() => onSelect(zone.id)}
+          leading={<IconTile {...RISK_APPEARANCE[row.zone.level]} />}
+          title={row.zone.name}
+          subtitle={getSubtitle(row)}
+          onPress={() => onSelect(row.zone.id)}
         />
       )}
     />

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { ApiError } from '../../../api/ApiError';
 import type { ZonesApi } from '../../../api/zonesApi';
 import { riskZonesSchema } from '../../../api/zonesApi';
@@ -17,6 +16,18 @@ const zonesRecordType = createCacheRecordType<RiskZone[]>('riskZones', riskZones
 export interface RiskZones {
   zones: readonly RiskZone[];
   checkZone: (point: Coordinates) => ZoneCheck;
+}
+
+const preparedZonesByList = new WeakMap<readonly RiskZone[], RiskZones>();
+
+/** Prepares each list once, however many components check against it. */
+function prepareZones(zones: readonly RiskZone[]): RiskZones {
+  const preparedZones = preparedZonesByList.get(zones) ?? {
+    zones,
+    checkZone: createZoneChecker(zones),
+  };
+  preparedZonesByList.set(zones, preparedZones);
+  return preparedZones;
 }
 
 function parseBundledZones(): RiskZone[] {
@@ -41,6 +52,5 @@ export function useRiskZones(): RiskZones {
     fetchValue: signal => fetchZones(zonesApi, signal),
     maxAgeMs: MAX_AGE_MS,
   });
-  const zones = value ?? fallbackZones;
-  return useMemo(() => ({ zones, checkZone: createZoneChecker(zones) }), [zones]);
+  return prepareZones(value ?? fallbackZones);
 }

@@ -19,12 +19,11 @@ export interface PlacedLabel {
   position: Coordinates;
 }
 
-export function getLabelPosition({ labelPoint: [lat, lng] }: RiskZone): Coordinates {
+function getLabelPosition({ labelPoint: [lat, lng] }: RiskZone): Coordinates {
   return { lat, lng };
 }
 
-/** Returns `zones` from the nearest to `origin` to the farthest. */
-export function sortZonesByDistance(zones: readonly RiskZone[], origin: Coordinates): RiskZone[] {
+function sortZonesByLabelDistance(zones: readonly RiskZone[], origin: Coordinates): RiskZone[] {
   return zones
     .map(zone => ({ zone, distanceM: getDistanceMeters(origin, getLabelPosition(zone)) }))
     .sort((first, second) => first.distanceM - second.distanceM)
@@ -50,7 +49,7 @@ export function placeZoneLabels(
       taken => getDistanceMeters(taken, position) >= MIN_MARKER_SPACING * metersPerPoint,
     );
 
-  const nearestZones = sortZonesByDistance(zones, camera.center).slice(0, MAX_LABEL_COUNT);
+  const nearestZones = sortZonesByLabelDistance(zones, camera.center).slice(0, MAX_LABEL_COUNT);
   const zonesByPriority = (['high', 'elevated'] as const).flatMap(level =>
     nearestZones.filter(zone => zone.level === level),
   );
