@@ -31,8 +31,8 @@ export function MessageList(): ReactNode {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [newestId, isLimited]);
 
-  // An answer starts with its recommendation, which must stay in view when it outgrows the list.
-  const revealAnswerStart = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
+  // When the newest item outgrows the list, its start stays in view: an answer's recommendation.
+  const revealStart = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
     const offset = nativeEvent.layout.height + spacing.xs - viewportHeight.current;
     if (isFollowingNewest.current && viewportHeight.current > 0 && offset > 0) {
       listRef.current?.scrollToOffset({ offset, animated: false });
@@ -43,11 +43,11 @@ export function MessageList(): ReactNode {
     ({ item, index }) => (
       <MessageRow
         message={item}
-        onLayout={index === 0 && !isLimited ? revealAnswerStart : undefined}
+        onLayout={index === 0 && !isLimited ? revealStart : undefined}
         onReport={setReportedAnswer}
       />
     ),
-    [isLimited, revealAnswerStart],
+    [isLimited, revealStart],
   );
 
   return (
@@ -63,8 +63,13 @@ export function MessageList(): ReactNode {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        ListHeaderComponent={isLimited ? DailyLimitCard : null}
-        ListHeaderComponentStyle={styles.row}
+        ListHeaderComponent={
+          isLimited ? (
+            <View style={styles.row} onLayout={revealStart}>
+              <DailyLimitCard />
+            </View>
+          ) : null
+        }
         onEndReached={loadEarlierMessages}
         onLayout={({ nativeEvent }) => {
           viewportHeight.current = nativeEvent.layout.height;
