@@ -83,7 +83,8 @@ def select_park(question: Question, current_park_id: ParkId | None) -> ParkId | 
     """Return the park that the question is about, which need not be the current one."""
     subjects = question.subjects
     venues = [*subjects.attractions, subjects.retired_attraction, *subjects.restaurants]
-    venue_park_id = next((venue.park_id for venue in venues if venue), None)
+    park_ids = [venue.park_id for venue in venues if venue]
+    venue_park_id = current_park_id if current_park_id in park_ids else next(iter(park_ids), None)
     if question.intent in _INTENTS_ABOUT_NAMED_ATTRACTION and venue_park_id:
         return venue_park_id
     if question.intent is Intent.DINING and subjects.restaurants:

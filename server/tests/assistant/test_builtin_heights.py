@@ -88,3 +88,19 @@ async def test_ride_with_two_versions_states_both_limits(ask):
 
     assert "102 cm (40 in)" in reply.text
     assert "112 cm (44 in)" in reply.text
+
+
+async def test_offer_of_a_ride_with_two_versions_states_the_higher_limit(ask, set_waits):
+    await set_waits({"Mission: SPACE": 5}, ParkId.EPCOT)
+
+    reply = await ask("Rides for age 6", parkId=ParkId.EPCOT)
+
+    assert (
+        "Mission: SPACE has two versions, and the intense one needs 112 cm (44 in)." in reply.text
+    )
+
+
+async def test_request_for_a_type_of_ride_that_the_party_cannot_ride_is_said_to_be_unmet(ask):
+    reply = await ask("Best roller coaster?", partyAges=[2, 35])
+
+    assert reply.text.startswith("No open ride of that kind is sure to suit everyone")

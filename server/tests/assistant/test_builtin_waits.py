@@ -162,3 +162,27 @@ async def test_typed_stop_of_the_plan_is_quoted_as_text(ask, set_waits):
     reply = await ask("What next?", remainingStops=[{"title": "Meet {Ana}", "time": "15:30"}])
 
     assert reply.text == "Next on your plan, at 15:30: Meet {Ana}."
+
+
+async def test_ride_last_seen_closed_is_not_offered_without_waits(ask):
+    reply = await ask("Which rides get you soaked?", parkId="seaworld")
+
+    assert reply.card_names == ["Journey to Atlantis"]
+
+
+async def test_comparison_leads_with_the_shorter_line(ask, set_waits):
+    await set_waits({"Space Mountain": 55, "Haunted Mansion": 25})
+
+    reply = await ask("Space Mountain or Haunted Mansion, which wait is better?")
+
+    assert reply.text.startswith("Haunted Mansion has the shorter line.")
+
+
+async def test_question_about_crowds_gets_the_average_and_the_longest_wait(ask, set_waits):
+    await set_waits({"Space Mountain": 55, "Haunted Mansion": 25})
+
+    reply = await ask("How busy is the park?")
+
+    assert reply.text.startswith(
+        "Waits average 40 min, and the longest is 55 min at Space Mountain."
+    )

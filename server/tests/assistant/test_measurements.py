@@ -27,6 +27,7 @@ def read(text, language="en"):
         ("en", "3.5 feet", 106.68),
         ("en", 'just over 40"', 101.6),
         ("en", "39.5 inches", 100.33),
+        ("en", "my son is 43, can he ride", 109.22),
         ("en", "107cm", 107),
         ("ja", "身長９５センチ", 95),
         ("ja", "1メートル10センチ", 110),

@@ -1,7 +1,7 @@
 """Answers about an attraction that the question names."""
 
 from orlio.assistant.builtin.answer import Answer
-from orlio.assistant.builtin.ranking import sort_by_value
+from orlio.assistant.builtin.ranking import get_expected_wait, sort_by_value
 from orlio.assistant.builtin.recommendations import add_wait_comparison, list_offers
 from orlio.assistant.builtin.translator import format_park_time
 from orlio.assistant.eligibility import Eligibility, Rider, check_rider, estimate_height_range
@@ -65,7 +65,8 @@ def _add_limit(answer: Answer, attraction: Attraction) -> None:
         height = answer.translator.format_min_height(attraction.min_height_inches)
         answer.add_notice("min_height", ride=attraction.name, height=height)
     if inches := attraction.intense_version_min_height_inches:
-        answer.add_notice("intense_version", height=answer.translator.format_min_height(inches))
+        height = answer.translator.format_min_height(inches)
+        answer.add_notice("intense_version", ride=attraction.name, height=height)
     if inches := attraction.max_height_inches:
         key = "max_height_with_child" if attraction.allows_taller_companion else "max_height"
         answer.add_notice(key, height=answer.translator.format_max_height(inches))
@@ -83,13 +84,15 @@ def _add_verdict(answer: Answer, rider: Rider, attraction: Attraction) -> None:
 
 
 def add_height_warning(answer: Answer, facts: Facts, attraction: Attraction) -> None:
-    """State the limit if a rider may not reach it."""
+    """State the limit if a rider may not meet it."""
     if not attraction.min_height_inches:
         return
     for rider in facts.riders:
-        if check_rider(rider, attraction) in (Eligibility.MEASURE_FIRST, Eligibility.TOO_SHORT):
+        eligibility = check_rider(rider, attraction)
+        if eligibility is not Eligibility.CAN_RIDE:
             _add_limit(answer, attraction)
-            _add_verdict(answer, rider, attraction)
+            if eligibility is not Eligibility.TOO_TALL:
+                _add_verdict(answer, rider, attraction)
             return
 
 
@@ -122,9 +125,13 @@ def _add_description(answer: Answer, attraction: Attraction) -> None:
 def answer_ride_wait(answer: Answer, facts: Facts) -> None:
     states = facts.named_states[:MAX_NAMED_ATTRACTIONS]
     answer.add_wait_availability(facts)
+    waits = {get_expected_wait(row) for row in states if row.wait_minutes is not None}
+    if len(waits) > 1:
+        answer.add_sentence("shorter_wait", ride=min(states, key=get_expected_wait).attraction.name)
+        answer.start_paragraph()
     for state in states:
         add_status(answer, facts, state)
-        if not facts.question.has_cue(Cue.WAIT, Cue.STATUS, Cue.OPEN_OR_CLOSE):
+        if len(states) == 1 and not facts.question.has_cue(Cue.WAIT, Cue.STATUS, Cue.OPEN_OR_CLOSE):
             _add_description(answer, state.attraction)
         add_height_warning(answer, facts, state.attraction)
         add_other_park(answer, facts, state.attraction.name)

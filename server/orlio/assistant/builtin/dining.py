@@ -114,5 +114,5 @@ def answer_dining(answer: Answer, facts: Facts) -> None:
 
     if restaurants[0].service == "table_service":
         answer.add_sentence("reserve_table")
-    elif restaurants[0].service == "quick_service" and not has_cue(Cue.ALLERGY):
+    elif restaurants[0].service == "quick_service" and not has_cue(Cue.ALLERGY, *FOOD_BY_CUE):
         answer.add_sentence("avoid_lunch_peak")

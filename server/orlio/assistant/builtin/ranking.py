@@ -1,12 +1,12 @@
 """Selects and orders the rides that an answer may offer."""
 
 import math
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Sequence
 
 from orlio.assistant.eligibility import Eligibility
 from orlio.assistant.facts import AttractionState, Facts
 from orlio.assistant.parsing.cues import Cue
-from orlio.catalog.models import Attraction, Coordinates
+from orlio.catalog.models import Attraction, AttractionKind, Coordinates
 
 DEFAULT_TYPICAL_WAIT_MINUTES = 15
 METRES_PER_DEGREE = 111_320
@@ -20,6 +20,7 @@ WAIT_WEIGHT = 0.6
 AGE_MISMATCH_PENALTY = 12
 MAX_YOUNG_CHILD_AGE = 6
 MIN_OLDER_CHILD_AGE = 10
+MIN_SENIOR_AGE = 65
 
 
 def is_gentle(attraction: Attraction) -> bool:
@@ -66,21 +67,28 @@ def _narrow_states(
     return [state for state in states if is_preferred(state.attraction)] or states
 
 
-def list_rides(facts: Facts, eligibility: Eligibility) -> list[AttractionState]:
-    """Return the available rides with `eligibility`, except those that the question names."""
+def list_candidates(
+    facts: Facts, eligibility: Eligibility = Eligibility.CAN_RIDE, kind: AttractionKind = "ride"
+) -> list[AttractionState]:
+    """Return the available attractions with `eligibility`, except those that the question names."""
     named_states = facts.named_states
-    states = [
+    return [
         state
         for state in facts.states.values()
-        if state.attraction.kind == "ride"
+        if state.attraction.kind == kind
         and state.is_available
         and state.eligibility is eligibility
         and state not in named_states
+        and (facts.has_current_waits or not state.attraction.may_be_closed)
     ]
-    if facts.has_current_waits:
-        return states
-    # A ride without a typical wait has not been seen operating lately.
-    return _narrow_states(states, lambda ride: ride.typical_wait_minutes is not None)
+
+
+def has_unmet_preference(facts: Facts, states: Sequence[AttractionState]) -> bool:
+    """Return whether the question asks for a type of ride that none of `states` is."""
+    return any(
+        facts.question.has_cue(cue) and not any(is_preferred(row.attraction) for row in states)
+        for cue, is_preferred in _FILTER_BY_CUE.items()
+    )
 
 
 def apply_preferences(facts: Facts, states: list[AttractionState]) -> list[AttractionState]:
@@ -108,7 +116,7 @@ def _is_age_mismatch(facts: Facts, attraction: Attraction) -> bool:
     youngest_age = min((rider.age for rider in facts.riders if rider.age is not None), default=None)
     if youngest_age is None:
         return False
-    if youngest_age <= MAX_YOUNG_CHILD_AGE:
+    if youngest_age <= MAX_YOUNG_CHILD_AGE or youngest_age >= MIN_SENIOR_AGE:
         return not is_gentle(attraction)
     return youngest_age >= MIN_OLDER_CHILD_AGE and attraction.intensity == "gentle"
 

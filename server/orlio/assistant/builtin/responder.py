@@ -10,8 +10,8 @@ from orlio.assistant.builtin.attractions import (
 )
 from orlio.assistant.builtin.dining import answer_dining
 from orlio.assistant.builtin.logistics import add_tips, answer_logistics, list_topics
+from orlio.assistant.builtin.next_ride import answer_next_ride
 from orlio.assistant.builtin.recommendations import (
-    answer_next_ride,
     answer_rides_for_riders,
     answer_shortest_waits,
     answer_unnamed_ride_wait,

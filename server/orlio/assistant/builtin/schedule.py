@@ -4,6 +4,7 @@ from datetime import date, timedelta
 
 from orlio.assistant.builtin.answer import Answer
 from orlio.assistant.builtin.attractions import add_other_park, add_status
+from orlio.assistant.builtin.ranking import get_expected_wait
 from orlio.assistant.builtin.translator import format_park_time
 from orlio.assistant.facts import AttractionState, Facts
 from orlio.assistant.parsing.cues import Cue
@@ -34,7 +35,8 @@ def answer_park_hours(answer: Answer, facts: Facts) -> None:
         answer.add_sentence("hours_unknown", **values)
     elif park_day.opens_at and park_day.closes_at:
         opens, closes = format_park_time(park_day.opens_at), format_park_time(park_day.closes_at)
-        answer.add_sentence("hours", opens=opens, closes=closes, **values)
+        key = "hours_past" if park_day.closes_at <= facts.now else "hours"
+        answer.add_sentence(key, opens=opens, closes=closes, **values)
     else:
         answer.add_sentence("hours_closed", **values)
     if facts.is_park_closed and asked_date == facts.now.date():
@@ -87,9 +89,14 @@ def answer_show_times(answer: Answer, facts: Facts) -> None:
         return
     if facts.is_park_closed:
         answer.add_park_closure(facts)
-    elif _get_asked_date(facts) != facts.now.date():
+        answer.add_sentence("show_times_later")
+        return
+    if _get_asked_date(facts) != facts.now.date():
         answer.add_sentence("show_times_today_only")
-    if named_states or any(row.show_times or row.attraction.kind == "meet" for row in states):
+    if not named_states and states[0].attraction.kind == "meet":
+        states = sorted(states, key=get_expected_wait)
+        _add_show_times(answer, facts, states[0])
+    elif named_states or any(row.show_times for row in states):
         for state in states:
             _add_show_times(answer, facts, state)
     else:
@@ -99,5 +106,4 @@ def answer_show_times(answer: Answer, facts: Facts) -> None:
         add_other_park(answer, facts, states[0].attraction.name)
         if land := states[0].attraction.land:
             answer.add_sentence("in_land", land=land)
-    if not facts.is_park_closed:
-        answer.cards += [state for state in states if state.is_available]
+    answer.cards += [state for state in states if state.is_available]

@@ -3,9 +3,8 @@
 from orlio.assistant.builtin.answer import Answer
 from orlio.assistant.builtin.attractions import MAX_NAMED_ATTRACTIONS, add_other_park
 from orlio.assistant.builtin.logistics import add_tips
-from orlio.assistant.builtin.ranking import apply_preferences, list_rides, sort_by_value
+from orlio.assistant.builtin.ranking import apply_preferences, list_candidates, sort_by_value
 from orlio.assistant.builtin.recommendations import add_recommendations
-from orlio.assistant.eligibility import Eligibility
 from orlio.assistant.facts import AttractionState, Facts
 from orlio.assistant.parsing.cues import Cue
 from orlio.catalog.tips import Topic, get_tip
@@ -13,14 +12,7 @@ from orlio.catalog.tips import Topic, get_tip
 
 def _list_indoor_offers(facts: Facts) -> list[AttractionState]:
     """Return the indoor rides, then the indoor shows."""
-    shows = [
-        state
-        for state in facts.states.values()
-        if state.attraction.kind == "show"
-        and state.is_available
-        and state.eligibility is Eligibility.CAN_RIDE
-    ]
-    rides = list_rides(facts, Eligibility.CAN_RIDE)
+    rides, shows = list_candidates(facts), list_candidates(facts, kind="show")
     states = sort_by_value(facts, rides) + sort_by_value(facts, shows)
     indoor = [row for row in states if row.attraction.is_indoor and not row.attraction.is_transport]
     return apply_preferences(facts, indoor)
@@ -49,7 +41,7 @@ def answer_weather(answer: Answer, facts: Facts) -> None:
     if facts.named_states:
         _describe_named_attractions(answer, facts)
     elif has_cue(Cue.WET) and not has_cue(Cue.RAIN, Cue.INDOOR):
-        rides = sort_by_value(facts, list_rides(facts, Eligibility.CAN_RIDE))
+        rides = sort_by_value(facts, list_candidates(facts))
         water_rides = [state for state in rides if state.attraction.category == "water"]
         if water_rides:
             add_recommendations(answer, facts, "water_ride", water_rides)

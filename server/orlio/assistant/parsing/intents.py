@@ -71,7 +71,8 @@ class Evidence:
         after = self.cues_after_names
         is_choice = len(self.subjects.attractions) > 1 or not after.isdisjoint((Cue.WAIT, Cue.WHEN))
         asks_for_action = not after.isdisjoint((Cue.NEXT, Cue.DO, Cue.ALTERNATIVE))
-        return Cue.WHICH in after and asks_for_action and not is_choice
+        is_unavailable = self.has_cue(Cue.STATUS)
+        return Cue.WHICH in after and (asks_for_action or is_unavailable) and not is_choice
 
 
 def _is_logistics(evidence: Evidence) -> bool:
@@ -102,7 +103,9 @@ def _is_dining(evidence: Evidence) -> bool:
     if evidence.subjects.restaurants:
         return not has_cue(Cue.RIDE, Cue.FINISHED)
     # In "what can we ride before lunch", the meal is only a time of day.
-    has_other_topic = has_cue(Cue.RIDE, Cue.NEXT, Cue.FINISHED, Cue.WAIT, *_ENTERTAINMENT_CUES)
+    has_other_topic = has_cue(
+        Cue.BEFORE, Cue.RIDE, Cue.NEXT, Cue.FINISHED, Cue.WAIT, *_ENTERTAINMENT_CUES
+    )
     return has_cue(Cue.MEALTIME, Cue.TABLE_SERVICE) and not has_other_topic
 
 
@@ -154,16 +157,18 @@ def _is_park_hours(evidence: Evidence) -> bool:
 
 def _classify_general_question(evidence: Evidence) -> Intent:
     has_cue = evidence.has_cue
-    is_deadline = has_cue(Cue.RIDE, Cue.BEFORE) and has_cue(
-        Cue.NEXT, Cue.FINISHED, Cue.WAIT, Cue.DO
-    )
-    if has_cue(*_ENTERTAINMENT_CUES, Cue.MEET) and not is_deadline:
-        return Intent.SHOW_TIMES
+    if has_cue(*_ENTERTAINMENT_CUES, Cue.MEET):
+        # In "one more ride before the parade", the show is only a deadline.
+        asks_for_action = has_cue(Cue.NEXT, Cue.FINISHED, Cue.DO, Cue.RIDE) and not has_cue(
+            Cue.WHEN
+        )
+        is_deadline = asks_for_action and has_cue(Cue.BEFORE, Cue.FINISHED)
+        return Intent.NEXT_RIDE if is_deadline else Intent.SHOW_TIMES
     if _is_park_hours(evidence):
         return Intent.PARK_HOURS
     if evidence.measurements.ages:
         return Intent.RIDES_FOR_AGE
-    if has_cue(Cue.UNCROWDED) or (has_cue(Cue.WAIT) and has_cue(Cue.SHORT)):
+    if has_cue(Cue.UNCROWDED) or (has_cue(Cue.WAIT) and has_cue(Cue.SHORT, Cue.DISLIKE)):
         return Intent.SHORTEST_WAITS
     if has_cue(Cue.NEXT, Cue.FINISHED, Cue.INSTEAD):
         return Intent.NEXT_RIDE
@@ -171,7 +176,7 @@ def _classify_general_question(evidence: Evidence) -> Intent:
         # An unknown word beside "wait" is probably a ride that the catalog lacks.
         is_general = has_cue(Cue.CROWDS, Cue.PARK, Cue.ANYTHING) or not evidence.unknown_word_count
         return Intent.SHORTEST_WAITS if is_general else Intent.RIDE_WAIT
-    if has_cue(Cue.GUEST_SERVICES, Cue.BRING):
+    if has_cue(Cue.GUEST_SERVICES) or (has_cue(Cue.BRING) and not evidence.is_about_rider):
         return Intent.LOGISTICS
     if evidence.is_about_rider:
         return Intent.RIDES_FOR_AGE
@@ -181,25 +186,30 @@ def _classify_general_question(evidence: Evidence) -> Intent:
 def _classify_weak_cues(evidence: Evidence) -> Intent:
     """Decide from words that also occur outside the parks. Unknown words count against them."""
     has_cue = evidence.has_cue
+    is_other_park = evidence.subjects.park_id or {Cue.PARK, Cue.ALTERNATIVE} <= evidence.cues
+    is_understood = evidence.unknown_word_count == 0
     is_vague = evidence.unknown_word_count <= 1
     if has_cue(Cue.STATUS, Cue.OPEN_OR_CLOSE) and has_cue(*_RIDE_CUES, Cue.ANYTHING):
         return Intent.RIDE_WAIT
     if has_cue(Cue.OPEN_OR_CLOSE):
         return Intent.PARK_HOURS
-    if has_cue(Cue.QUICK) and (is_vague or has_cue(Cue.RIDE, Cue.ANYTHING, Cue.NOW)):
+    if has_cue(Cue.QUICK) and (is_understood or has_cue(Cue.RIDE, Cue.ANYTHING, Cue.NOW)):
         return Intent.SHORTEST_WAITS
     if has_cue(Cue.ADULTS_ONLY, *_RIDE_CUES):
         return Intent.NEXT_RIDE
     if has_cue(Cue.WHEN) and (has_cue(Cue.TOMORROW, Cue.PARK) or is_vague):
         return Intent.PARK_HOURS
-    if has_cue(Cue.WHERE) or (evidence.subjects.park_id and has_cue(Cue.GO)):
+    if has_cue(Cue.WHERE) or (is_other_park and has_cue(Cue.GO, Cue.CAN_RIDE)):
         return Intent.LOGISTICS
     if has_cue(Cue.QUICK_SERVICE) and is_vague:
         return Intent.DINING
-    if has_cue(Cue.ADVICE, Cue.DO) and (is_vague or has_cue(Cue.NOW, Cue.PARK)):
+    if has_cue(Cue.ADVICE, Cue.DO) and (is_understood or has_cue(Cue.NOW, Cue.PARK)):
         return Intent.NEXT_RIDE
-    if has_cue(Cue.WHICH) and has_cue(Cue.NOW, Cue.GO) and is_vague:
+    is_open_question = has_cue(Cue.WHICH, Cue.ANYTHING) and is_vague
+    if is_open_question and has_cue(Cue.ADVICE, Cue.DO, Cue.NOW, Cue.GO, Cue.BEFORE):
         return Intent.NEXT_RIDE
+    if is_open_question and has_cue(Cue.SHORT):
+        return Intent.SHORTEST_WAITS
     return Intent.OUT_OF_SCOPE
 
 

@@ -81,6 +81,8 @@ _BARE_HEIGHT_RULES: tuple[_HeightRule, ...] = (
     (rf"([89][0-9]|1[0-9]{{2}}){_NO_OTHER_UNIT}", _convert_centimetres),
 )
 
+_BARE_INCHES_PATTERN = re.compile(rf"\b(?:is|s|s?hes|only|just) ([3-5][0-9]){_NO_OTHER_UNIT}")
+
 _MONTHS_PATTERN = re.compile(rf"{_START}([0-9]{{1,2}})[ -]*{_MONTHS}")
 _AGE_PATTERNS = (
     re.compile(rf"{_START}({_LIST})(?:[.,]5| and a half| 1⁄2)?[ -]*{_YEARS}"),
@@ -94,6 +96,8 @@ _AGE_PATTERNS = (
 _BARE_AGE_PATTERN = re.compile(
     r"\b(?:is|are|s|[s]?hes|re|only|just|turn(?:s|ed|ing)|tienen?|cumple|cumplio|de|tem|faz|fez|"
     r"ist|sind|wird|mit|fur|di|ha|compie|for a|"
+    r"nearly|almost|casi|quase|presque|fast|quasi|other|kleine|grosse|andere|otr[oa]|outr[oa]|"
+    r"menor|autre|petite?|altr[oa]|piccol[oa]|"
     rf"son|daughter|kids?|twins)[ (]+({_LIST}){_NO_OTHER_UNIT}"
     rf"|\(({_LIST})\)"
 )
@@ -144,6 +148,9 @@ def read_measurements(
         for pattern, convert in _BARE_HEIGHT_RULES:
             matches, text = _take_matches(_START + pattern, text)
             heights_cm += map(convert, matches)
+    if is_about_height and is_about_child:
+        matches, text = _take_matches(_BARE_INCHES_PATTERN, text)
+        heights_cm += map(_convert_inches, matches)
     if is_about_child:
         bare_ages = (age for row in _BARE_AGE_PATTERN.finditer(text) for age in _list_numbers(row))
         ages += (age for age in bare_ages if 2 <= age <= MAX_BARE_AGE)

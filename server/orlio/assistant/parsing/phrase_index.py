@@ -44,7 +44,7 @@ def fold_spelling(text: str) -> str:
 
 
 def _get_max_edit_distance(length: int) -> int:
-    return sum(length >= threshold for threshold in (6, 10, 16))
+    return sum(length >= threshold for threshold in (6, 11, 17))
 
 
 class PhraseIndex(Generic[ValueT]):

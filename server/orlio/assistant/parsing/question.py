@@ -60,7 +60,7 @@ def _find_weekday(text: str, language: Language) -> int | None:
 
 
 def _parse_text(text: str, language: Language, park_id: ParkId | None) -> Question:
-    scan = scan_text(text, language)
+    scan = scan_text(text, language, park_id)
     subjects = resolve_subjects(scan, park_id)
 
     weekday = _find_weekday(text, scan.language)

@@ -10,6 +10,7 @@ from orlio.assistant.parsing.names import Entity, get_name_index
 from orlio.assistant.parsing.phrase_index import Match
 from orlio.assistant.parsing.text import split_tokens
 from orlio.assistant.schemas import Language
+from orlio.catalog.models import ParkId
 
 LANGUAGES: tuple[Language, ...] = get_args(Language)
 
@@ -17,6 +18,8 @@ MAX_INSPECTED_TOKENS = 60
 """Language detection and typo correction read this many tokens, which bounds their CPU time."""
 
 MAX_MISSPELLED_LENGTH = 24
+MIN_MISSPELLED_CUE_LENGTH = 6
+MIN_DISTANT_NAME_LENGTH = 8
 MAX_NEGATION_GAP = 2
 REQUEST_LANGUAGE_WEIGHT = 1.5
 
@@ -90,7 +93,7 @@ def _collect_indexes(matches: Iterable[Match[Cue] | Match[Entity]]) -> set[int]:
 
 
 def _match_misspelled_name_at(
-    tokens: Sequence[str], start: int, known_indexes: set[int]
+    tokens: Sequence[str], start: int, known_indexes: set[int], park_id: ParkId | None
 ) -> Match[Entity] | None:
     """Return the longest misspelled name from `start` on that contains an unknown token."""
     match = None
@@ -100,13 +103,19 @@ def _match_misspelled_name_at(
             break
         if known_indexes.issuperset(range(start, end)):
             continue
-        if entities := get_name_index().look_up_misspelled(text):
+        entities = get_name_index().look_up_misspelled(text)
+        # A short word is often a near miss of a name, so it must be the name of a nearby ride.
+        is_nearby = any(getattr(entity, "park_id", None) == park_id for entity in entities)
+        if entities and (is_nearby or len(text) >= MIN_DISTANT_NAME_LENGTH or not text.isascii()):
             match = Match(start, end, entities)
     return match
 
 
 def _correct_names(
-    tokens: Sequence[str], cue_matches: list[Match[Cue]], name_matches: list[Match[Entity]]
+    tokens: Sequence[str],
+    cue_matches: list[Match[Cue]],
+    name_matches: list[Match[Entity]],
+    park_id: ParkId | None,
 ) -> list[Match[Entity]]:
     """Add misspelled names. Each replaces the names within it: "donky kong" is not "Kong"."""
     known_indexes = _collect_indexes([*cue_matches, *name_matches])
@@ -114,7 +123,7 @@ def _correct_names(
     for start in range(min(len(tokens), MAX_INSPECTED_TOKENS)):
         if start in _collect_indexes(matches):
             continue
-        if match := _match_misspelled_name_at(tokens, start, known_indexes):
+        if match := _match_misspelled_name_at(tokens, start, known_indexes, park_id):
             matches = [row for row in matches if row.start < start or row.end > match.end]
             matches.append(match)
     return sorted(matches, key=lambda match: match.start)
@@ -162,12 +171,12 @@ def _list_unknown_words(tokens: Sequence[str], matched_indexes: set[int]) -> tup
     return tuple(_CONTENT_WORD_PATTERN.findall(text))
 
 
-def scan_text(text: str, request_language: Language) -> Scan:
+def scan_text(text: str, request_language: Language, park_id: ParkId | None) -> Scan:
     """Find the cues and names in `text`, which can be in any of the seven languages."""
     tokens = split_tokens(text)
     language = _detect_language(tokens, request_language)
     cue_matches, name_matches = _match_phrases(tokens, language)
-    name_matches = _correct_names(tokens, cue_matches, name_matches)
+    name_matches = _correct_names(tokens, cue_matches, name_matches, park_id)
     name_indexes = _collect_indexes(name_matches)
     cue_matches = [row for row in cue_matches if not _collect_indexes([row]) <= name_indexes]
     unknown_words = _list_unknown_words(tokens, name_indexes | _collect_indexes(cue_matches))
@@ -180,6 +189,7 @@ def scan_text(text: str, request_language: Language) -> Scan:
         misspelled_cues=frozenset(
             cue
             for word in unknown_words
+            if len(word) >= MIN_MISSPELLED_CUE_LENGTH
             for cue in get_cue_index(language).look_up_misspelled(word)
         ),
         mentions=tuple(

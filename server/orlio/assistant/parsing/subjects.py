@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Literal
 
-from orlio.assistant.parsing.cues import Cue
+from orlio.assistant.parsing.cues import FUNCTION_CUES, Cue
 from orlio.assistant.parsing.guessing import guess_ride
 from orlio.assistant.parsing.names import Entity
 from orlio.assistant.parsing.scanner import Scan
@@ -22,7 +22,7 @@ from orlio.catalog.service import get_park
 _Venue = Attraction | RetiredAttraction | Restaurant
 _Kind = AttractionKind | Literal["restaurant"]
 
-_ONE_RIDE_CUES = (Cue.WAIT, Cue.STATUS, Cue.HEIGHT)
+_ONE_RIDE_CUES = (Cue.WAIT, Cue.STATUS, Cue.HEIGHT, Cue.SCARY)
 _LIST_CUES = (Cue.UNCROWDED, Cue.CROWDS, Cue.ANYTHING, Cue.SHORT, Cue.NEXT)
 _PARK_BY_RESORT_CUE = {Cue.DISNEY: ParkId.MAGIC_KINGDOM, Cue.UNIVERSAL: ParkId.UNIVERSAL_STUDIOS}
 
@@ -79,6 +79,12 @@ def _choose_venue(entities: Sequence[Entity], park_id: ParkId | None, kind: _Kin
     return max(venues, key=rank_venue, default=None)
 
 
+def _is_about_one_ride(cues: frozenset[Cue]) -> bool:
+    if cues.issubset(FUNCTION_CUES):
+        return True
+    return not cues.isdisjoint(_ONE_RIDE_CUES) and cues.isdisjoint(_LIST_CUES)
+
+
 def resolve_subjects(scan: Scan, current_park_id: ParkId | None) -> Subjects:
     named_park_id = _find_named_park(scan, current_park_id)
     park_id = named_park_id or current_park_id
@@ -102,10 +108,7 @@ def resolve_subjects(scan: Scan, current_park_id: ParkId | None) -> Subjects:
         else:
             specific_venues.append(venue)
     venues = list(dict.fromkeys(specific_venues or themed_venues or characters))
-    is_about_one_ride = not scan.cues.isdisjoint(_ONE_RIDE_CUES) and scan.cues.isdisjoint(
-        _LIST_CUES
-    )
-    if is_about_one_ride and park_id and not (specific_venues or characters):
+    if _is_about_one_ride(scan.cues) and park_id and not (specific_venues or characters):
         guess = guess_ride(scan.unknown_words, park_id)
         venues = [guess] if guess else venues
     return Subjects(
