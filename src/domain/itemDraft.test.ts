@@ -5,7 +5,7 @@ import { findAttractionId, validateDraft } from './itemDraft';
 const DRAFT: ItemDraft = { kind: 'meal', title: 'Lunch', timeText: '', isFixedTime: false };
 
 test('a pasted title loses its line breaks and outer spaces', () => {
-  expect(validateDraft({ ...DRAFT, title: ' Lunch\nat noon ' }).fields?.title).toBe(
+  expect(validateDraft({ ...DRAFT, title: ' Lunch\nat noon ' }, true).fields?.title).toBe(
     'Lunch at noon',
   );
 });
@@ -15,11 +15,11 @@ test.each([
   ['81 letters', 'a'.repeat(81), 'tooLong'],
   ['80 emoji', '🎢'.repeat(80), null],
 ])('a title of %s is validated', (_, title, expectedError) => {
-  expect(validateDraft({ ...DRAFT, title }).titleError).toBe(expectedError);
+  expect(validateDraft({ ...DRAFT, title }, true).titleError).toBe(expectedError);
 });
 
 test('an item without a time cannot be fixed', () => {
-  expect(validateDraft({ ...DRAFT, isFixedTime: true }).fields?.isFixedTime).toBe(false);
+  expect(validateDraft({ ...DRAFT, isFixedTime: true }, true).fields?.isFixedTime).toBe(false);
 });
 
 test.each([
@@ -30,4 +30,14 @@ test.each([
   const entries = [{ id: 'peter-pan', name: "Peter Pan's Flight" }];
 
   expect(findAttractionId(title, createCatalogItem('Space Mountain'), entries)).toBe(expectedId);
+});
+
+test.each([
+  ['7:30', 'ambiguousTime'],
+  ['7:30 pm', null],
+  ['07:30', null],
+  ['12:30', null],
+  ['19:30', null],
+])('on a 12-hour clock, "%s" has the error %s', (timeText, expectedError) => {
+  expect(validateDraft({ ...DRAFT, timeText }, false).timeError).toBe(expectedError);
 });

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from './textSearch';
-import { parseTimeInput } from './timeOfDay';
+import { isHalfOfDayMissing, parseTimeInput } from './timeOfDay';
 import type { ItemKind, PlanItem } from './trip';
 import { MAX_TITLE_LENGTH } from './trip';
 
@@ -15,7 +15,7 @@ export interface DraftValidation {
   /** Null while there is an error. */
   fields: Pick<PlanItem, 'kind' | 'title' | 'time' | 'isFixedTime'> | null;
   titleError: 'required' | 'tooLong' | null;
-  timeError: 'invalidTime' | null;
+  timeError: 'invalidTime' | 'ambiguousTime' | null;
 }
 
 function cleanTitle(title: string): string {
@@ -44,7 +44,10 @@ export function findAttractionId(
   );
 }
 
-export function validateDraft({ kind, title, timeText, isFixedTime }: ItemDraft): DraftValidation {
+export function validateDraft(
+  { kind, title, timeText, isFixedTime }: ItemDraft,
+  uses24HourClock: boolean,
+): DraftValidation {
   const titleLength = countTitleLength(title);
   let titleError: DraftValidation['titleError'] = null;
   if (titleLength === 0) {
@@ -53,7 +56,12 @@ export function validateDraft({ kind, title, timeText, isFixedTime }: ItemDraft)
     titleError = 'tooLong';
   }
   const time = parseTimeInput(timeText);
-  const timeError = time === null && timeText.trim() !== '' ? 'invalidTime' : null;
+  let timeError: DraftValidation['timeError'] = null;
+  if (time === null && timeText.trim() !== '') {
+    timeError = 'invalidTime';
+  } else if (!uses24HourClock && isHalfOfDayMissing(timeText)) {
+    timeError = 'ambiguousTime';
+  }
   const fields = {
     kind,
     title: cleanTitle(title),

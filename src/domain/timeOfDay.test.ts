@@ -1,4 +1,4 @@
-import { parseTimeInput, stepTime } from './timeOfDay';
+import { formatTimeInput, parseTimeInput, stepTime } from './timeOfDay';
 
 test.each([
   ['12:30', '12:30'],
@@ -35,4 +35,12 @@ test.each([
   ['00:00', -15, '23:45'],
 ])('stepTime moves %s by %d to %s', (time, stepMinutes, expected) => {
   expect(stepTime(time, stepMinutes)).toBe(expected);
+});
+
+test.each([
+  ['00:15', '12:15 AM'],
+  ['12:00', '12:00 PM'],
+  ['19:30', '7:30 PM'],
+])('formatTimeInput writes %s as %s on a 12-hour clock', (time, expected) => {
+  expect(formatTimeInput(time, false)).toBe(expected);
 });

@@ -15,9 +15,25 @@ export function formatHour(hour: number): string {
   return formatMinutes((hour * MINUTES_PER_HOUR) % MINUTES_PER_DAY);
 }
 
+function matchTime(text: string): RegExpExecArray | null {
+  return TIME_PATTERN.exec(text.normalize('NFKC').toLowerCase().replace(/\s/g, ''));
+}
+
+/** Returns whether `text`, such as "7:30", could mean two times to the user of a 12-hour clock. */
+export function isHalfOfDayMissing(text: string): boolean {
+  const [, prefix, hourText = '', , suffix] = matchTime(text) ?? [];
+  return !prefix && !suffix && /^([1-9]|1[01])$/.test(hourText);
+}
+
+/** Formats `HH:mm` for a text field. Unlike a locale's format, `parseTimeInput` always reads it. */
+export function formatTimeInput(time: string, uses24HourClock: boolean): string {
+  const hour = Number(time.slice(0, 2));
+  return uses24HourClock ? time : `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
 /** Parses a typed time of day into `HH:mm`. Returns null if `text` is not a time. */
 export function parseTimeInput(text: string): string | null {
-  const match = TIME_PATTERN.exec(text.normalize('NFKC').toLowerCase().replace(/\s/g, ''));
+  const match = matchTime(text);
   if (!match) {
     return null;
   }

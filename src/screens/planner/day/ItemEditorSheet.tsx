@@ -14,11 +14,12 @@ import { ConfirmationSheet } from '../../../components/sheet/ConfirmationSheet';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { TextField } from '../../../components/TextField';
 import { useToast } from '../../../components/toast/useToast';
+import { useServices } from '../../../context/SessionContext';
 import type { ItemDraft } from '../../../domain/itemDraft';
 import { countTitleLength, findAttractionId, validateDraft } from '../../../domain/itemDraft';
+import { formatTimeInput } from '../../../domain/timeOfDay';
 import type { PlanItem, TripDay } from '../../../domain/trip';
 import { insertItem, MAX_ITEM_COUNT, MAX_TITLE_LENGTH, removeItem } from '../../../domain/trip';
-import { useFormatters } from '../../../i18n/useFormatters';
 import { radii, spacing } from '../../../theme/tokens';
 import { createUseStyles } from '../../../theme/useTheme';
 import { useCatalogEntries } from '../useCatalogEntries';
@@ -46,14 +47,14 @@ export function ItemEditorSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const showToast = useToast();
-  const { formatTimeOfDay } = useFormatters();
+  const { uses24HourClock } = useServices().device;
   const { formatDayCaption } = usePlannerFormatters();
   const { entries, entriesById } = useCatalogEntries(day.parkId);
   const updateDay = useUpdateDay(day.id);
   const initialDraft: ItemDraft = {
     kind: item.kind,
     title: item.title,
-    timeText: item.time ? formatTimeOfDay(item.time) : '',
+    timeText: item.time ? formatTimeInput(item.time, uses24HourClock) : '',
     isFixedTime: item.isFixedTime,
   };
   const [draft, setDraft] = useState(initialDraft);
@@ -63,7 +64,7 @@ export function ItemEditorSheet({
   const changeDraft = (changes: Partial<ItemDraft>): void =>
     setDraft(current => ({ ...current, ...changes }));
   const index = day.items.findIndex(({ id }) => id === item.id);
-  const { fields, titleError, timeError } = validateDraft(draft);
+  const { fields, titleError, timeError } = validateDraft(draft, uses24HourClock);
   const attractionId = findAttractionId(draft.title, item, entries);
   const warning = entriesById.get(attractionId ?? '')?.warning;
 
@@ -162,7 +163,7 @@ export function ItemEditorSheet({
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  save: { minWidth: 150 },
+  save: { minWidth: 120 },
   fixedRow: {
     paddingHorizontal: spacing.lg,
     borderRadius: radii.field,

@@ -8,8 +8,8 @@ import { FieldError } from '../../../components/FieldError';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
-import { parseTimeInput, stepTime } from '../../../domain/timeOfDay';
-import { useFormatters } from '../../../i18n/useFormatters';
+import { useServices } from '../../../context/SessionContext';
+import { formatTimeInput, parseTimeInput, stepTime } from '../../../domain/timeOfDay';
 import { spacing } from '../../../theme/tokens';
 import { fonts } from '../../../theme/typography';
 
@@ -25,10 +25,10 @@ export interface TimeFieldProps {
 /** An optional time of day, typed or stepped by a quarter of an hour. */
 export function TimeField({ text, errorMessage, onChangeText }: TimeFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { formatTimeOfDay } = useFormatters();
+  const { uses24HourClock } = useServices().device;
   const time = parseTimeInput(text);
   const stepBy = (minutes: number): void =>
-    onChangeText(formatTimeOfDay(time ? stepTime(time, minutes) : FIRST_TIME));
+    onChangeText(formatTimeInput(time ? stepTime(time, minutes) : FIRST_TIME, uses24HourClock));
   return (
     <View style={styles.field}>
       <Text variant="label">{t('planner.editor.time')}</Text>
@@ -51,7 +51,6 @@ export function TimeField({ text, errorMessage, onChangeText }: TimeFieldProps):
           containerStyle={styles.input}
           style={styles.text}
           onChangeText={onChangeText}
-          onBlur={() => time && onChangeText(formatTimeOfDay(time))}
         />
         <IconButton
           icon={Plus}
