@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Forecast } from '../../api/plannerApi';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/SessionContext';
@@ -13,6 +13,7 @@ import { useTheme } from '../../theme/useTheme';
 const MAX_BAR_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 8;
 const LABEL_HEIGHT = 20;
+const FIGURE_WIDTH = 20;
 /** The scale never ends below this, so that short waits look short. */
 const MIN_SCALE_MINUTES = 30;
 export const FORECAST_CHART_HEIGHT = MAX_BAR_HEIGHT + 2 * LABEL_HEIGHT;
@@ -35,6 +36,9 @@ export function ForecastChart({ forecast, currentWaitMinutes }: ForecastChartPro
     hour,
     minutes: hour === currentHour ? (currentWaitMinutes ?? waitMinutes) : waitMinutes,
   }));
+  // When the columns are narrower than a figure, only every second one has a label.
+  const columnWidth = (useWindowDimensions().width - 2 * spacing.screen) / waits.length;
+  const figureStep = Math.ceil(FIGURE_WIDTH / columnWidth);
   const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...waits.map(wait => wait.minutes));
   const description = waits
     .filter(({ hour }) => hour >= currentHour)
@@ -49,7 +53,7 @@ export function ForecastChart({ forecast, currentWaitMinutes }: ForecastChartPro
       return t('planner.forecast.now');
     }
     const clockHour = device.uses24HourClock ? hour % 24 : hour % 12 || 12;
-    return (hour - currentHour) % 2 === 0 ? String(clockHour) : '';
+    return (hour - currentHour) % (2 * figureStep) === 0 ? String(clockHour) : '';
   }
 
   function getBarColor(hour: number, minutes: number): string {
@@ -69,13 +73,11 @@ export function ForecastChart({ forecast, currentWaitMinutes }: ForecastChartPro
       style={styles.chart}>
       {waits.map(({ hour, minutes }) => {
         const isEmphasized = hour === currentHour || hour === forecast.bestHour?.hour;
+        const hasFigure = hour >= currentHour && (hour - currentHour) % figureStep === 0;
         const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * minutes) / scaleMinutes);
         return (
           <View key={hour} style={styles.column}>
-            <ChartLabel
-              text={hour < currentHour ? '' : String(minutes)}
-              isEmphasized={isEmphasized}
-            />
+            <ChartLabel text={hasFigure ? String(minutes) : ''} isEmphasized={isEmphasized} />
             <View style={[styles.bar, { height, backgroundColor: getBarColor(hour, minutes) }]} />
             <ChartLabel text={getHourLabel(hour)} isEmphasized={hour === currentHour} />
           </View>
@@ -89,7 +91,7 @@ function ChartLabel({ text, isEmphasized }: { text: string; isEmphasized: boolea
   return (
     <Text
       isCentered
-      allowFontScaling={false}
+      maxFontSizeMultiplier={1}
       variant={isEmphasized ? 'numeric' : 'caption'}
       color={isEmphasized ? 'textPrimary' : 'textSecondary'}
       style={styles.label}>

@@ -50,9 +50,9 @@ export function ParkGrid({ role, selectedParkIds, onPressPark }: ParkGridProps):
 
 const useStyles = createUseStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, paddingTop: spacing.xs },
-  cell: { width: '25%', alignItems: 'center', gap: 2 },
+  cell: { width: '25%', alignItems: 'center', gap: 2, paddingHorizontal: 3 },
   ring: { padding: 2, borderRadius: 20, borderWidth: 2, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.primary },
   mark: { position: 'absolute', top: -6, right: -6 },
-  name: { fontSize: 12.5, lineHeight: 16 },
+  name: { fontSize: 12, lineHeight: 16 },
 }));

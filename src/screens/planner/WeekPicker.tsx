@@ -12,9 +12,8 @@ import type { TripDay } from '../../domain/trip';
 import { useToday, useTripState } from '../../hooks/useTrip';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useParkName } from '../../i18n/useParkName';
-import { parkBaseColors } from '../../theme/colors';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../theme/tokens';
-import { createUseStyles } from '../../theme/useTheme';
+import { createUseStyles, useTheme } from '../../theme/useTheme';
 import { joinCaption, usePlannerFormatters } from './usePlannerFormatters';
 
 const DAYS_PER_WEEK = 7;
@@ -38,6 +37,7 @@ export function WeekPicker({
   const { t } = useTranslation();
   const getParkName = useParkName();
   const styles = useStyles();
+  const { colors, tones } = useTheme();
   const { formatCalendarDate } = useFormatters();
   const { formatLongDate } = usePlannerFormatters();
   const trip = useTripState(state => state.trip);
@@ -70,7 +70,12 @@ export function WeekPicker({
           <Text variant="titleMedium" color={isSelected ? 'onPrimary' : 'textPrimary'}>
             {Number(date.slice(8))}
           </Text>
-          <View style={[styles.dot, day && { backgroundColor: parkBaseColors[day.parkId] }]} />
+          <View
+            style={[
+              styles.dot,
+              day && { backgroundColor: isSelected ? colors.onPrimary : tones[day.parkId].text },
+            ]}
+          />
         </View>
       </Touchable>
     );

@@ -3,17 +3,19 @@ import type { ReactNode } from 'react';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../../components/sheet/ConfirmationSheet';
+import { useSessionResource } from '../../context/SessionContext';
 import type { DayAssignment, Trip } from '../../domain/trip';
 import { assignDates, listMovedFixedDays } from '../../domain/trip';
 import { useTripState } from '../../hooks/useTrip';
 import { useFormatters } from '../../i18n/useFormatters';
+import { createTripStore } from '../../storage/tripStore';
 import { joinCaption } from './usePlannerFormatters';
 
 export interface DayMove {
   /** The trip as it would be after the move that awaits confirmation. */
   previewTrip: Trip;
-  /** Applies `assignments`, after asking if they move a day that has a fixed time. */
-  moveDays: (assignments: DayAssignment[]) => void;
+  /** Applies planned date changes, after asking if they move a day that has a fixed time. */
+  moveDays: (planMove: (trip: Trip) => DayAssignment[]) => void;
   /** The question, which the caller renders. */
   confirmationSheet: ReactNode;
 }
@@ -21,6 +23,7 @@ export interface DayMove {
 export function useDayMove(): DayMove {
   const { t } = useTranslation();
   const { formatTimeOfDay } = useFormatters();
+  const store = useSessionResource(createTripStore);
   const trip = useTripState(state => state.trip);
   const updateTrip = useTripState(state => state.updateTrip);
   const [pendingAssignments, setPendingAssignments] = useState<DayAssignment[]>([]);
@@ -29,15 +32,18 @@ export function useDayMove(): DayMove {
     [trip, pendingAssignments],
   );
 
-  const moveDays = useCallback(
-    (assignments: DayAssignment[]) => {
-      if (listMovedFixedDays(trip, assignments).length > 0) {
+  // Reading the trip on use keeps this function stable, so that an edit re-renders only its day.
+  const moveDays = useCallback<DayMove['moveDays']>(
+    planMove => {
+      const currentTrip = store.getState().trip;
+      const assignments = planMove(currentTrip);
+      if (listMovedFixedDays(currentTrip, assignments).length > 0) {
         setPendingAssignments(assignments);
       } else {
         updateTrip(current => assignDates(current, assignments));
       }
     },
-    [trip, updateTrip],
+    [store, updateTrip],
   );
 
   const fixedItemLines = listMovedFixedDays(trip, pendingAssignments)

@@ -47,7 +47,7 @@ export function DayMenu({ day, isOpen, onClose }: DayMenuProps): ReactNode {
     if (page === 'park') {
       updateDay(current => ({ ...current, parkId }));
     } else {
-      moveDays(planDateChange(trip, day, date));
+      moveDays(current => planDateChange(current, day, date));
     }
     onClose();
   }

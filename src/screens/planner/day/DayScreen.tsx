@@ -19,6 +19,7 @@ import { useToast } from '../../../components/toast/useToast';
 import { useApis } from '../../../context/SessionContext';
 import type { PlanItem, TripDay } from '../../../domain/trip';
 import { listRemainingItems, MAX_ITEM_COUNT, saveItem } from '../../../domain/trip';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useToday } from '../../../hooks/useTrip';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { PlannerParamList } from '../../../navigation/routes/plannerRoutes';
@@ -57,6 +58,7 @@ function DayContent({
   const { formatCalendarDate, locale } = useFormatters();
   const { planner } = useApis();
   const showToast = useToast();
+  const isShortScreen = useIsShortScreen();
   const today = useToday();
   const isToday = day.date === today;
   const updateDay = useUpdateDay(day.id);
@@ -106,7 +108,7 @@ function DayContent({
       <ButtonRow>
         <Button
           variant="outlined"
-          icon={Plus}
+          icon={isShortScreen ? undefined : Plus}
           label={t('planner.day.add')}
           onPress={openAddSheet}
         />

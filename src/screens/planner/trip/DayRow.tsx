@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -20,7 +21,11 @@ export interface DayRowProps extends Omit<DragHandleProps, 'name'> {
   isToday: boolean;
 }
 
-export function DayRow({ day, isToday, ...handleProps }: DayRowProps): ReactNode {
+export const DayRow = memo(function DayRowView({
+  day,
+  isToday,
+  ...handleProps
+}: DayRowProps): ReactNode {
   const { t } = useTranslation();
   const getParkName = useParkName();
   const { formatLongDate } = usePlannerFormatters();
@@ -49,7 +54,7 @@ export function DayRow({ day, isToday, ...handleProps }: DayRowProps): ReactNode
       <DragHandle name={name} {...handleProps} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: spacing.xs },

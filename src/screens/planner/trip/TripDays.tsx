@@ -42,8 +42,8 @@ export function TripDays({ onAddDay }: TripDaysProps): ReactNode {
   const rows = useMemo(() => [...previewTrip], [previewTrip]);
 
   const moveDay = useCallback<MoveHandler>(
-    (fromIndex, toIndex) => moveDays(planDayMove(trip, fromIndex, toIndex)),
-    [trip, moveDays],
+    (fromIndex, toIndex) => moveDays(current => planDayMove(current, fromIndex, toIndex)),
+    [moveDays],
   );
   const renderRow = useCallback<SortableGridRenderItem<TripDay>>(
     ({ item, index }) => (
