@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
@@ -7,7 +8,7 @@ import { getLocaleTag } from '../../src/domain/languages';
 import { createI18n } from '../../src/i18n/i18n';
 import { launchApp, launchBrowser } from '../e2e/browser';
 import { startStack } from '../e2e/stack';
-import { applyLargestTextSize, findAccessibilityProblems } from './pageChecks';
+import { applyLargestTextSize, findAccessibilityProblems, findTextProblems } from './pageChecks';
 import type { Scene, SceneContext } from './scene';
 
 const SCENES_DIRECTORY = path.join(__dirname, 'scenes');
@@ -62,13 +63,27 @@ async function captureScene(browser: Browser, appUrl: string, scene: Scene, vari
     if (textSize === 'large') {
       await applyLargestTextSize(page);
     }
-    return await findAccessibilityProblems(page);
+    return [...(await findAccessibilityProblems(page)), ...(await findTextProblems(page))];
   } catch (error) {
     return [String(error)];
   } finally {
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`) });
     await page.close();
   }
+}
+
+async function captureVariant(browser: Browser, appUrl: string, scenes: Scene[], variant: string) {
+  const pendingScenes = scenes.values();
+  async function capturePendingScenes() {
+    for (const scene of pendingScenes) {
+      for (const problem of await captureScene(browser, appUrl, scene, variant)) {
+        console.error(`${variant}/${scene.name}: ${problem}`);
+        process.exitCode = 1;
+      }
+    }
+  }
+  await Promise.all(Array.from({ length: availableParallelism() }, capturePendingScenes));
+  console.log(`Captured ${scenes.length} scenes in screenshots/${variant}`);
 }
 
 async function captureScenes() {
@@ -83,13 +98,7 @@ async function captureScenes() {
   const { appUrl, stopStack } = await startStack();
   try {
     for (const variant of values.variants.split(',')) {
-      for (const scene of scenes) {
-        for (const problem of await captureScene(browser, appUrl, scene, variant)) {
-          console.error(`${variant}/${scene.name}: ${problem}`);
-          process.exitCode = 1;
-        }
-      }
-      console.log(`Captured ${scenes.length} scenes in screenshots/${variant}`);
+      await captureVariant(browser, appUrl, scenes, variant);
     }
   } finally {
     await browser.close();

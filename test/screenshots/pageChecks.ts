@@ -53,3 +53,26 @@ function findSmallTargets(page: Page) {
 export async function findAccessibilityProblems(page: Page) {
   return [...(await findAxeViolations(page)), ...(await findSmallTargets(page))];
 }
+
+/** Lists words that wrap in the middle, and translation keys or placeholders left on screen. */
+export function findTextProblems(page: Page) {
+  return page.evaluate(() => {
+    const problems: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      const text = node.textContent ?? '';
+      if (/{{|^[a-z]+(\.[a-z]\w{2,})+$/.test(text)) {
+        problems.push(`untranslated: ${text}`);
+      }
+      for (const word of text.matchAll(/\p{Script=Latin}+/gu)) {
+        const range = new Range();
+        range.setStart(node, word.index);
+        range.setEnd(node, word.index + word[0].length);
+        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) {
+          problems.push(`broken-word: ${word[0]}`);
+        }
+      }
+    }
+    return [...new Set(problems)];
+  });
+}
