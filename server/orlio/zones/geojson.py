@@ -78,6 +78,8 @@ def _describe_feature(feature: object, feature_number: int) -> str:
 
 def _describe_field_error(error: ErrorDetails) -> str:
     path = ".".join(str(part) for part in error["loc"]) or "feature"
+    if error["type"] in ("model_type", "model_attributes_type"):
+        return f"{path}: expected a JSON object, got {reprlib.repr(error['input'])}"
     message = f"{path}: {error['msg'].removeprefix('Value error, ')}"
     if isinstance(error["input"], dict):
         return message

@@ -105,6 +105,7 @@ def test_hole_is_kept():
         (create_feature(SQUARE[:2]), "at least 3 distinct positions, got 2"),
         (create_feature([[math.nan, 28.47], *SQUARE]), "finite number"),
         (create_feature(geometry={"type": "Point", "coordinates": SQUARE[0]}), "'Point'"),
+        (create_feature() | {"geometry": None}, "geometry: expected a JSON object"),
         (create_feature(level="severe"), "'elevated' or 'high', got 'severe'"),
         (create_feature(Level="elevated"), "level is given twice"),
         (create_feature(reviewedAt=None), "reviewedAt: Field required"),

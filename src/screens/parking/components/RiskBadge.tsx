@@ -18,6 +18,12 @@ export const RISK_APPEARANCE = {
   unavailable: { icon: CircleQuestionMark, tone: 'neutral' },
 } as const;
 
+const TEXT_VARIANTS_BY_SIZE = {
+  regular: 'titleDense',
+  compact: 'label',
+  mapLabel: 'caption',
+} as const;
+
 export type RiskBadgeProps =
   | { status: ZoneCheck['status']; size?: 'regular' | 'compact' }
   | { status: RiskLevel; size: 'mapLabel' | 'mapIcon' };
@@ -37,10 +43,7 @@ export function RiskBadge(props: RiskBadgeProps): ReactNode {
     <View style={[styles.badge, styles[size], { backgroundColor }]}>
       <Icon icon={icon} size={size === 'regular' ? 18 : 14} strokeWidth={2.2} {...contentColor} />
       {size !== 'mapIcon' && (
-        <Text
-          variant={size === 'regular' ? 'titleDense' : 'caption'}
-          style={styles.label}
-          {...contentColor}>
+        <Text variant={TEXT_VARIANTS_BY_SIZE[size]} style={styles.label} {...contentColor}>
           {label}
         </Text>
       )}

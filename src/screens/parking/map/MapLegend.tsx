@@ -15,7 +15,7 @@ export function MapLegend(): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      <Title>{t('parking.title')}</Title>
+      <Title>{t('common.tabs.Parking')}</Title>
       <View accessible role="img" aria-label={t('parking.map.legend')} style={styles.entries}>
         <LegendEntry level="high" />
         <LegendEntry level="elevated" />
