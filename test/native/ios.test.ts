@@ -44,6 +44,13 @@ test('has no App Transport Security exception', () => {
   expect(info.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false });
 });
 
+test('adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+  expect(info).toHaveProperty(
+    'UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication',
+    [expect.objectContaining({ UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' })],
+  );
+});
+
 test('is locked to portrait', () => {
   expect(info.UISupportedInterfaceOrientations).toEqual(['UIInterfaceOrientationPortrait']);
 });
