@@ -45,7 +45,7 @@ function toApiError(error: unknown): unknown {
   if (error.response) {
     return parseErrorBody(error.response.data);
   }
-  return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network');
+  return new ApiError('network');
 }
 
 /** Runs `task` with a signal that aborts when any of `signals` does. */
@@ -69,17 +69,26 @@ async function runWithSignals<Result>(
 export function createHttpClient(baseUrl: string, session: ApiSession): HttpClient {
   const client = axios.create({
     baseURL: baseUrl,
-    timeout: DEFAULT_TIMEOUT_MS,
     headers: { 'X-Install-Id': session.installId },
-    transitional: { clarifyTimeoutError: true },
   });
 
-  async function sendRequest<Body>({ schema, ...config }: HttpRequest<Body>): Promise<Body> {
-    const response = await runWithSignals([session.signal, config.signal], signal =>
+  async function sendRequest<Body>({
+    schema,
+    timeout = DEFAULT_TIMEOUT_MS,
+    ...config
+  }: HttpRequest<Body>): Promise<Body> {
+    // Android reports an expired `XMLHttpRequest.timeout` as a network error, so a timer aborts.
+    const timeoutController = new AbortController();
+    const timer = setTimeout(() => timeoutController.abort(), timeout);
+    const signals = [session.signal, config.signal, timeoutController.signal];
+
+    const response = await runWithSignals(signals, signal =>
       client.request<unknown>({ ...config, signal }),
-    ).catch((error: unknown) => {
-      throw toApiError(error);
-    });
+    )
+      .catch((error: unknown) => {
+        throw timeoutController.signal.aborted ? new ApiError('timeout') : toApiError(error);
+      })
+      .finally(() => clearTimeout(timer));
     const result = schema.safeParse(response.data);
     if (!result.success) {
       throw new ApiError('invalid_response');
