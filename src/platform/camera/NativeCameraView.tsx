@@ -58,6 +58,8 @@ export function NativeCameraView({
       // The photo is cropped to the view, so both must have the same orientation.
       orientationSource="interface"
       resizeMode="cover"
+      // Android's default SurfaceView ignores a sheet's rounded clip and its fade.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture={device.supportsFocusMetering}
       enableNativeZoomGesture
       onLayout={({ nativeEvent: { layout } }) => {

@@ -1,5 +1,5 @@
 import { memo, useEffect, useState, type ReactElement } from 'react';
-import { PixelRatio, Platform } from 'react-native';
+import { PixelRatio, Platform, View } from 'react-native';
 import { Circle, Marker, Polygon, Polyline, type LatLng } from 'react-native-maps';
 
 import type { Coordinates, Ring } from '../../domain/geometry';
@@ -97,7 +97,8 @@ export function MarkerOverlay({
       tracksViewChanges={drawnContent !== content}
       onPress={marker.onPress}
       zIndex={zIndex}>
-      {content}
+      {/* Android sizes the bitmap by the first native child, so that view must not be flattened. */}
+      <View collapsable={false}>{content}</View>
     </Marker>
   );
 }
