@@ -25,6 +25,7 @@ export function SessionProvider({ session, children }: SessionProviderProps): Re
       void session.i18n.changeLanguage(language);
     }
   }, [session, language]);
+  useEffect(() => session.services.device.setAppearance(appearance), [session, appearance]);
   useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
   useEffect(() => focusManager.setFocused(isInForeground), [isInForeground]);
 

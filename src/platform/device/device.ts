@@ -1,4 +1,5 @@
 import type { DeviceLocale } from '../../domain/languages';
+import type { Appearance } from '../../domain/settings';
 
 export type HapticEffect = 'selection' | 'impact' | 'success' | 'warning';
 
@@ -10,6 +11,8 @@ export interface Device {
   region: string;
   uses24HourClock: boolean;
   playHaptic: (effect: HapticEffect) => void;
+  /** Themes what the system draws in the app: menus, dialogs, scroll indicators. */
+  setAppearance: (appearance: Appearance) => void;
   /** Rejects when no installed app handles `url`. */
   openUrl: (url: string) => Promise<void>;
 }

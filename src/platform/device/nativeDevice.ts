@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { getCountry, getLocales, uses24HourClock } from 'react-native-localize';
 import type { Device } from './device';
@@ -16,6 +16,8 @@ export function createNativeDevice(): Device {
     region: getCountry(),
     uses24HourClock: uses24HourClock(),
     playHaptic: effect => trigger(HAPTIC_TYPES[effect]),
+    setAppearance: appearance =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     openUrl: async url => {
       await Linking.openURL(url);
     },

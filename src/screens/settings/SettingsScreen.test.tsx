@@ -43,6 +43,14 @@ test('the appearance survives a restart', async () => {
   expect(screen.getByRole('tab', { name: 'Dark' })).toBeSelected();
 });
 
+test('the appearance also applies to what the system draws', async () => {
+  const { device } = await openSettings();
+
+  await pressByRole('tab', 'Dark');
+
+  expect(device.appearance).toBe('dark');
+});
+
 test('AI consent can be withdrawn', async () => {
   const services = await openSettings({ settings: { aiConsent: 'granted' } });
 
