@@ -17,5 +17,5 @@ export function Amount({ variant = 'titleSmall', style, ...textProps }: TextProp
 }
 
 const styles = StyleSheet.create({
-  amount: { fontVariant: ['tabular-nums'] },
+  amount: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

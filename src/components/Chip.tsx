@@ -38,7 +38,7 @@ export function Chip({
       {...touchableProps}
       style={[styles.chip, isSelected && styles[variant], style]}>
       {icon && <Icon icon={icon} color={color} size={16} />}
-      <Text variant="label" color={color} numberOfLines={1}>
+      <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} color={color} size={16} />}
@@ -79,6 +79,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   filter: { backgroundColor: colors.inverseSurface, borderColor: colors.inverseSurface },
   value: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },

@@ -34,6 +34,7 @@ export function Text({
         variant === 'overline' && styles.uppercase,
         isCentered && styles.centered,
         style,
+        textProps.adjustsFontSizeToFit && styles.fitted,
       ]}
     />
   );
@@ -42,5 +43,7 @@ export function Text({
 const styles = StyleSheet.create({
   base: { includeFontPadding: false },
   centered: { textAlign: 'center' },
+  // With a `lineHeight`, iOS shrinks fitted text to 4 points when its frame is rounded down.
+  fitted: { lineHeight: undefined },
   uppercase: { textTransform: 'uppercase' },
 });

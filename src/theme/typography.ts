@@ -54,7 +54,6 @@ function createTypography(toTextStyle: (style: TypeStyle) => TextStyle): Typogra
 export const latinTypography = createTypography(({ font, ...metrics }) => ({
   ...metrics,
   fontFamily: fonts[font],
-  fontVariant: ['no-common-ligatures', 'no-contextual'],
 }));
 
 /** The bundled fonts have no kana or kanji, so Japanese uses the system font, without tracking. */

@@ -43,7 +43,7 @@ export function PassCard({ entitlement }: PassCardProps): ReactNode {
   return (
     <View style={styles.card}>
       <View style={styles.titleRow}>
-        <Title color="onBrandSurface" accentColor="highlight">
+        <Title color="onBrandSurface" accentColor="highlight" style={styles.title}>
           {t('pass.title')}
         </Title>
         {state !== 'none' && <StateBadge state={state} />}
@@ -153,6 +153,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     paddingLeft: spacing.screen,
     paddingRight: 14,
   },
+  title: { flexShrink: 1 },
   // The negative margin hides the seam that subpixel rounding leaves under the illustration.
   stub: { marginTop: -1, backgroundColor: STUB_COLOR },
   fields: {

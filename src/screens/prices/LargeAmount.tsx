@@ -24,15 +24,13 @@ export function LargeAmount({
 }: LargeAmountProps): ReactNode {
   const [width, setWidth] = useState(Infinity);
   const fontSize = Math.min(maxFontSize, width / (text.length * CHARACTER_WIDTH_RATIO));
-  const fontStyle = { fontSize, lineHeight: maxFontSize * 1.2, letterSpacing: fontSize * -0.03 };
+  const fontStyle = { fontSize, letterSpacing: fontSize * -0.03 };
   return (
     // A covered screen reports a width of 0.
-    <View style={styles.row} onLayout={event => setWidth(event.nativeEvent.layout.width || width)}>
-      <Amount
-        maxFontSizeMultiplier={1}
-        variant="display"
-        color={color}
-        style={[styles.amount, fontStyle]}>
+    <View
+      style={[styles.row, { minHeight: maxFontSize * 1.2 }]}
+      onLayout={event => setWidth(event.nativeEvent.layout.width || width)}>
+      <Amount maxFontSizeMultiplier={1} variant="display" color={color} style={fontStyle}>
         {text}
       </Amount>
       {trailing}
@@ -42,5 +40,4 @@ export function LargeAmount({
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1, width: 0, flexDirection: 'row', alignItems: 'center' },
-  amount: { flexShrink: 1 },
 });
