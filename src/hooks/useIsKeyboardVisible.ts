@@ -1,20 +1,6 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
-// Only iOS reports the keyboard before it moves.
-const SHOW_EVENT = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-const HIDE_EVENT = Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
-
+/** False for the empty keyboard that iOS shows for an input with `showSoftInputOnFocus` off. */
 export function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
-      Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-
-  return isVisible;
+  return useKeyboardHeight() > 0;
 }

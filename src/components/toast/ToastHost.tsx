@@ -1,17 +1,22 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
 import Toast from 'react-native-toast-message';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomInsets } from '../../hooks/useBottomInsets';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { MIN_TOUCH_TARGET, radii, shadows, spacing } from '../../theme/tokens';
 import { createUseStyles } from '../../theme/useTheme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import type { ToastOptions } from './useToast';
+
+const INSTANT_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const toastConfig: ToastConfig = {
   notice: ({ props, isVisible }: ToastConfigParams<{ toast?: ToastOptions }>) =>
@@ -20,8 +25,27 @@ const toastConfig: ToastConfig = {
 
 /** Draws toasts. A modal needs a host of its own, since it covers the app's. */
 export function ToastHost(): ReactNode {
+  const styles = useStyles();
   const { tabBar } = useBottomInsets();
-  return <Toast config={toastConfig} type="notice" position="bottom" bottomOffset={tabBar} />;
+  const safeAreaBottom = useSafeAreaInsets().bottom;
+  const keyboardHeight = useKeyboardHeight();
+  const isMotionReduced = useReducedMotion();
+  const navigationBarHeight = Platform.OS === 'android' ? safeAreaBottom : 0;
+  const keyboardInset = keyboardHeight > 0 ? keyboardHeight + navigationBarHeight : 0;
+
+  // The library reads its offset only when a toast appears, and avoids the keyboard on iOS only.
+  return (
+    <View style={[styles.host, { bottom: tabBar + keyboardInset }]}>
+      <Toast
+        config={toastConfig}
+        type="notice"
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+        animationConfig={isMotionReduced ? INSTANT_ANIMATION : undefined}
+      />
+    </View>
+  );
 }
 
 function ToastView({ message, isError = false, action }: ToastOptions): ReactNode {
@@ -50,6 +74,7 @@ function ToastView({ message, isError = false, action }: ToastOptions): ReactNod
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
+  host: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   toast: {
     minHeight: 52,
     alignSelf: 'stretch',
