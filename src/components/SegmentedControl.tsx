@@ -1,13 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
-import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useServices } from '../context/SessionContext';
 import { motion } from '../theme/motion';
 import { radii, shadows, spacing } from '../theme/tokens';
 import { createUseStyles } from '../theme/useTheme';
 import { Icon } from './Icon';
+import { TabList } from './TabList';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -40,8 +40,7 @@ export function SegmentedControl<Value extends string>({
   }
 
   return (
-    <View
-      role="tablist"
+    <TabList
       style={styles.track}
       onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}>
       {trackWidth ? (
@@ -72,7 +71,7 @@ export function SegmentedControl<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { Pressable, StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { pressTransition } from '../theme/motion';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
 }
 
@@ -14,20 +18,27 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const isMotionReduced = useReducedMotion();
+  const [isPressed, setIsPressed] = useState(false);
+
   return (
-    <Pressable
+    <AnimatedPressable
       role={role}
       {...pressableProps}
-      style={({ pressed }) => [
+      style={[
+        pressTransition,
+        styles.resting,
         style,
-        pressed && styles.dimmed,
-        pressed && !isMotionReduced && styles.scaled,
+        isPressed && styles.dimmed,
+        isPressed && !isMotionReduced && styles.scaled,
       ]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  resting: { opacity: 1, transform: [{ scale: 1 }] },
   dimmed: { opacity: 0.8 },
   scaled: { transform: [{ scale: 0.98 }] },
 });

@@ -11,12 +11,15 @@ import { PartyScreen } from '../screens/settings/party/PartyScreen';
 import { useTheme } from '../theme/useTheme';
 import type { RootStackParamList } from './routes/rootRoutes';
 import { TabNavigator } from './TabNavigator';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactNode {
   const { colors, isDark } = useTheme();
   const isOnboarded = useSetting('onboarded');
+  const screenOptions = useStackOptions();
+  const passOptions = useStackOptions('slide_from_bottom');
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -25,17 +28,13 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         {isOnboarded ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Party" component={PartyScreen} />
             {/* Not a native modal, which iOS would present above the toasts. */}
-            <Stack.Screen
-              name="Pass"
-              component={PassScreen}
-              options={{ animation: 'slide_from_bottom' }}
-            />
+            <Stack.Screen name="Pass" component={PassScreen} options={passOptions} />
           </Stack.Group>
         ) : (
           <Stack.Group>

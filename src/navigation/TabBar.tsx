@@ -6,7 +6,7 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { TabList } from '../components/TabList';
 import { useServices } from '../context/SessionContext';
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
@@ -52,7 +52,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: bottomInsets.screen }]}>
+    <TabList style={[styles.bar, { bottom: bottomInsets.screen }]}>
       {state.routes.map(route => {
         const name = route.name as keyof TabParamList;
         return (
@@ -65,7 +65,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           />
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

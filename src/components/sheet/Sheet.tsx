@@ -2,14 +2,14 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { motion } from '../../theme/motion';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Title } from '../Title';
 import { ToastHost } from '../toast/ToastHost';
 import { SheetFrame } from './SheetFrame';
+import { SheetModal } from './SheetModal';
 import { SheetQueue, useIsFirstInSheetQueue } from './SheetQueue';
 
 export interface SheetProps {
@@ -38,25 +38,23 @@ export function Sheet(props: SheetProps): ReactNode {
   }
   const isPresented = useIsFirstInSheetQueue(lastOpenProps !== null);
 
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
   useEffect(() => {
-    if (isOpen || !lastOpenProps) {
-      return undefined;
+    if (isOpen) {
+      Keyboard.dismiss();
     }
-    const timer = setTimeout(() => setLastOpenProps(null), motion.sheet.duration);
-    return () => clearTimeout(timer);
-  }, [isOpen, lastOpenProps]);
+  }, [isOpen]);
 
   if (!isPresented || !lastOpenProps) {
     return null;
   }
   const { title, header, footer, isFullHeight = false, children } = lastOpenProps;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}>
+    <SheetModal
+      isOpen={isOpen}
+      title={title}
+      onRequestClose={onClose}
+      onDismissed={() => setLastOpenProps(null)}>
       <SheetQueue>
         <SheetFrame
           isOpen={isOpen}
@@ -77,7 +75,7 @@ export function Sheet(props: SheetProps): ReactNode {
         </SheetFrame>
         {isOpen && <ToastHost />}
       </SheetQueue>
-    </Modal>
+    </SheetModal>
   );
 }
 

@@ -12,7 +12,12 @@ import {
   GestureHandlerRootView,
   usePanGesture,
 } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useBottomInsets } from '../../hooks/useBottomInsets';
@@ -45,12 +50,13 @@ export function SheetFrame({
   const { top } = useSafeAreaInsets();
   const bottomInsets = useBottomInsets();
   const { height } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
   useEffect(() => {
-    progress.set(withTiming(isOpen ? 1 : 0, motion.sheet));
-  }, [isOpen, progress]);
+    progress.set(withTiming(isOpen ? 1 : 0, isMotionReduced ? motion.fade : motion.sheet));
+  }, [isMotionReduced, isOpen, progress]);
 
   const panGesture = usePanGesture({
     activeOffsetY: 8,
@@ -68,8 +74,10 @@ export function SheetFrame({
   });
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * height + dragOffset.get() }],
+  const slideDistance = isMotionReduced ? 0 : height;
+  const panelStyle = useAnimatedStyle(() => ({
+    opacity: isMotionReduced ? progress.get() : 1,
+    transform: [{ translateY: (1 - progress.get()) * slideDistance + dragOffset.get() }],
   }));
 
   return (
@@ -87,7 +95,7 @@ export function SheetFrame({
             styles.panel,
             isFullHeight && styles.fullHeight,
             { paddingBottom: bottomInsets.screen },
-            positionStyle,
+            panelStyle,
           ]}>
           <GestureDetector gesture={panGesture}>
             <View collapsable={false}>

@@ -6,12 +6,15 @@ import { ParkingMapScreen } from '../../screens/parking/ParkingMapScreen';
 import { PinSpotScreen } from '../../screens/parking/PinSpotScreen';
 import { RiskZoneScreen } from '../../screens/parking/RiskZoneScreen';
 import type { ParkingStackParamList } from '../routes/parkingRoutes';
+import { useStackOptions } from '../useStackOptions';
 
 const Stack = createNativeStackNavigator<ParkingStackParamList>();
 
 export function ParkingStack(): ReactNode {
+  const screenOptions = useStackOptions();
+
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="ParkingMap" component={ParkingMapScreen} />
       <Stack.Screen name="ParkedSpot" component={ParkedSpotScreen} />
       {/* One map fades into the next. iOS must not read a drag on a map as a swipe back. */}

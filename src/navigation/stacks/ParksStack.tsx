@@ -4,19 +4,19 @@ import { ParksHomeScreen } from '../../screens/parks/ParksHomeScreen';
 import { DayScreen } from '../../screens/planner/day/DayScreen';
 import { OptimizedDayScreen } from '../../screens/planner/day/OptimizedDayScreen';
 import type { ParksStackParamList } from '../routes/parksRoutes';
+import { useStackOptions } from '../useStackOptions';
 
 const Stack = createNativeStackNavigator<ParksStackParamList>();
 
 export function ParksStack(): ReactNode {
+  const screenOptions = useStackOptions();
+  const previewOptions = useStackOptions('slide_from_bottom');
+
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="ParksHome" component={ParksHomeScreen} />
       <Stack.Screen name="PlannerDay" component={DayScreen} />
-      <Stack.Screen
-        name="OptimizedDay"
-        component={OptimizedDayScreen}
-        options={{ animation: 'slide_from_bottom' }}
-      />
+      <Stack.Screen name="OptimizedDay" component={OptimizedDayScreen} options={previewOptions} />
     </Stack.Navigator>
   );
 }

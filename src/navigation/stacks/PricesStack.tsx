@@ -7,12 +7,15 @@ import { HistoryScreen } from '../../screens/prices/history/HistoryScreen';
 import { ConfirmPriceScreen } from '../../screens/prices/scanner/ConfirmPriceScreen';
 import { ScannerScreen } from '../../screens/prices/scanner/ScannerScreen';
 import type { PricesStackParamList } from '../routes/pricesRoutes';
+import { useStackOptions } from '../useStackOptions';
 
 const Stack = createNativeStackNavigator<PricesStackParamList>();
 
 export function PricesStack(): ReactNode {
+  const screenOptions = useStackOptions();
+
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="ConfirmPrice" component={ConfirmPriceScreen} />
       <Stack.Screen name="EnterPrice" component={EnterPriceScreen} />
