@@ -4,7 +4,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Illustration } from '../../components/artwork/Illustration';
 import { Badge } from '../../components/Badge';
 import { DashedDivider } from '../../components/DashedDivider';
@@ -20,8 +20,6 @@ import { createUseStyles, ThemeContext, useTheme } from '../../theme/useTheme';
 /** The ground colour of the skyline illustration, which the stub continues. */
 const STUB_COLOR = '#06281D';
 const NOTCH_SIZE = 20;
-/** Below this window height, the illustration shrinks to leave room for the feature list. */
-const COMPACT_WINDOW_HEIGHT = 700;
 
 const BADGES = {
   pending: { icon: Hourglass, tone: 'warning' },
@@ -37,7 +35,6 @@ export interface PassCardProps {
 export function PassCard({ entitlement }: PassCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const { state } = entitlement;
 
   return (
@@ -48,7 +45,11 @@ export function PassCard({ entitlement }: PassCardProps): ReactNode {
         </Title>
         {state !== 'none' && <StateBadge state={state} />}
       </View>
-      <Illustration name="skylineNight" width="100%" height={isCompact ? 150 : 190} />
+      <View style={styles.skyline}>
+        <View style={styles.skylineArtwork}>
+          <Illustration name="skylineNight" width="100%" height="100%" />
+        </View>
+      </View>
       <View style={styles.stub}>
         <DashedDivider color="brandLabel" />
         <View style={styles.fields}>
@@ -142,7 +143,15 @@ function Field({ label, value, isTrailing = false }: FieldProps): ReactNode {
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.brandSurface },
+  // The skyline takes the height that the rest of the screen leaves.
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.brandSurface,
+  },
+  skyline: { flexGrow: 1, minHeight: 110 },
+  skylineArtwork: { position: 'absolute', inset: 0 },
   titleRow: {
     zIndex: 1,
     flexDirection: 'row',
