@@ -10,7 +10,7 @@ import { Title } from '../Title';
 import { ToastHost } from '../toast/ToastHost';
 import { SheetFrame } from './SheetFrame';
 import { SheetModal } from './SheetModal';
-import { SheetQueue, useIsFirstInSheetQueue } from './SheetQueue';
+import { useIsFirstInSheetQueue } from './SheetQueue';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -29,7 +29,10 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** A modal bottom sheet. It keeps its last open content on screen while it slides away. */
+/**
+ * A modal bottom sheet. It keeps its last open content on screen while it slides away. Sheets do
+ * not stack: render a second one as a sibling, and it appears once the first has closed.
+ */
 export function Sheet(props: SheetProps): ReactNode {
   const { isOpen, onClose } = props;
   const [lastOpenProps, setLastOpenProps] = useState<SheetProps | null>(null);
@@ -55,26 +58,24 @@ export function Sheet(props: SheetProps): ReactNode {
       title={title}
       onRequestClose={onClose}
       onDismissed={() => setLastOpenProps(null)}>
-      <SheetQueue>
-        <SheetFrame
-          isOpen={isOpen}
-          isFullHeight={isFullHeight}
-          onClose={onClose}
-          header={<View style={styles.header}>{header ?? <TitleRow {...lastOpenProps} />}</View>}>
-          {isFullHeight ? (
-            <View style={styles.fullHeightContent}>{children}</View>
-          ) : (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </SheetFrame>
-        {isOpen && <ToastHost />}
-      </SheetQueue>
+      <SheetFrame
+        isOpen={isOpen}
+        isFullHeight={isFullHeight}
+        onClose={onClose}
+        header={<View style={styles.header}>{header ?? <TitleRow {...lastOpenProps} />}</View>}>
+        {isFullHeight ? (
+          <View style={styles.fullHeightContent}>{children}</View>
+        ) : (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </SheetFrame>
+      {isOpen && <ToastHost />}
     </SheetModal>
   );
 }

@@ -8,8 +8,8 @@ type QueueStore = StoreApi<{ sheetIds: readonly string[] }>;
 const SheetQueueContext = createContext<QueueStore | null>(null);
 
 /**
- * Presents the sheets below it one at a time, because iOS refuses a modal while a sibling is
- * presented. A sheet rendered inside another sheet has its own queue, and stacks on it.
+ * Presents the sheets below it one at a time. iOS refuses a modal while a sibling is presented,
+ * and leaves a modal on screen if it is removed together with one stacked on it.
  */
 export function SheetQueue({ children }: { children: ReactNode }): ReactNode {
   const [store] = useState<QueueStore>(() => createStore(() => ({ sheetIds: [] })));

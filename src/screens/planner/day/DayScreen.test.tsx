@@ -61,6 +61,17 @@ describe('editing', () => {
     expect(await screen.findByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
   });
 
+  test('returning from the discard question keeps the typed name', async () => {
+    await openDay(TODAY);
+    await pressButton(/^Space Mountain/);
+    await userEvent.paste(await screen.findByLabelText('Name'), 'Nap');
+    await pressButton('Close');
+
+    await pressButton('Keep editing');
+
+    expect(await screen.findByLabelText('Name')).toHaveProp('defaultValue', 'Nap');
+  });
+
   test('undo puts a deleted stop back in its position', async () => {
     await openDay(TODAY);
     await pressButton(/^Space Mountain/);

@@ -61,6 +61,8 @@ export function ItemEditorSheet({
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
+  // The uncontrolled name field remounts when the user returns from the confirmation.
+  const [initialTitle, setInitialTitle] = useState(item.title);
   const changeDraft = (changes: Partial<ItemDraft>): void =>
     setDraft(current => ({ ...current, ...changes }));
   const index = day.items.findIndex(({ id }) => id === item.id);
@@ -92,6 +94,7 @@ export function ItemEditorSheet({
     if (JSON.stringify(draft) === JSON.stringify(initialDraft)) {
       onClose();
     } else {
+      setInitialTitle(draft.title);
       setIsConfirmingDiscard(true);
     }
   }
@@ -111,45 +114,47 @@ export function ItemEditorSheet({
     </ButtonRow>
   );
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={requestClose}
-      title={t(index === -1 ? 'planner.addStop.title' : 'planner.editor.title')}
-      caption={formatDayCaption(day)}
-      footer={footer}>
-      <KindChips selectedKind={draft.kind} onSelect={kind => changeDraft({ kind })} />
-      <TextField
-        label={t('planner.editor.name')}
-        defaultValue={item.title}
-        autoFocus={item.title === ''}
-        suffix={`${countTitleLength(draft.title)}/${MAX_TITLE_LENGTH}`}
-        errorMessage={
-          isTitleErrorShown
-            ? t(`planner.editor.errors.${titleError}`, { limit: MAX_TITLE_LENGTH })
-            : null
-        }
-        onChangeText={title => changeDraft({ title })}
-      />
-      {warning ? <Banner icon={Ruler} title={warning} /> : null}
-      <TimeField
-        text={draft.timeText}
-        errorMessage={timeError && isSubmitted ? t(`planner.editor.errors.${timeError}`) : null}
-        onChangeText={timeText => changeDraft({ timeText })}
-      />
-      {draft.timeText.trim() !== '' && (
-        <SelectionRow
-          role="switch"
-          leading={<Icon icon={Pin} />}
-          title={t('planner.editor.fixedTime')}
-          subtitle={t('planner.editor.fixedTimeHint')}
-          isChecked={draft.isFixedTime}
-          style={styles.fixedRow}
-          onChange={isFixedTime => changeDraft({ isFixedTime })}
+    <>
+      <Sheet
+        isOpen={isOpen && !isConfirmingDiscard}
+        onClose={requestClose}
+        title={t(index === -1 ? 'planner.addStop.title' : 'planner.editor.title')}
+        caption={formatDayCaption(day)}
+        footer={footer}>
+        <KindChips selectedKind={draft.kind} onSelect={kind => changeDraft({ kind })} />
+        <TextField
+          label={t('planner.editor.name')}
+          defaultValue={initialTitle}
+          autoFocus={initialTitle === ''}
+          suffix={`${countTitleLength(draft.title)}/${MAX_TITLE_LENGTH}`}
+          errorMessage={
+            isTitleErrorShown
+              ? t(`planner.editor.errors.${titleError}`, { limit: MAX_TITLE_LENGTH })
+              : null
+          }
+          onChangeText={title => changeDraft({ title })}
         />
-      )}
+        {warning ? <Banner icon={Ruler} title={warning} /> : null}
+        <TimeField
+          text={draft.timeText}
+          errorMessage={timeError && isSubmitted ? t(`planner.editor.errors.${timeError}`) : null}
+          onChangeText={timeText => changeDraft({ timeText })}
+        />
+        {draft.timeText.trim() !== '' && (
+          <SelectionRow
+            role="switch"
+            leading={<Icon icon={Pin} />}
+            title={t('planner.editor.fixedTime')}
+            subtitle={t('planner.editor.fixedTimeHint')}
+            isChecked={draft.isFixedTime}
+            style={styles.fixedRow}
+            onChange={isFixedTime => changeDraft({ isFixedTime })}
+          />
+        )}
+      </Sheet>
       <ConfirmationSheet
         isDestructive
-        isOpen={isConfirmingDiscard}
+        isOpen={isOpen && isConfirmingDiscard}
         icon={PencilOff}
         title={t('planner.editor.discard.title')}
         message={t('planner.editor.discard.message')}
@@ -158,7 +163,7 @@ export function ItemEditorSheet({
         onConfirm={onClose}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
-    </Sheet>
+    </>
   );
 }
 
