@@ -36,8 +36,15 @@ export function AnswerMessage({ storedAnswer, onReport }: AnswerMessageProps): R
     activeAnswer?.id === storedAnswer.id ? activeAnswer : storedAnswer,
   );
   const { status, text, isReported } = answer;
-  const [wasDoneOnMount] = useState(status === 'done');
-  useAnnouncement(status === 'done' && !wasDoneOnMount ? text : null);
+  // Only an answer that ends on screen is spoken, not each stored one that scrolls into view.
+  const [wasInProgress, setWasInProgress] = useState(false);
+  if (!wasInProgress && (status === 'sending' || status === 'streaming')) {
+    setWasInProgress(true);
+  }
+  const failureMessage =
+    status === 'failed' && answer.errorCode !== 'stopped' ? t('assistant.failure.missing') : null;
+  const resultMessage = status === 'done' ? text : failureMessage;
+  useAnnouncement(wasInProgress ? resultMessage : null);
 
   if (status === 'sending') {
     return <TypingIndicator />;

@@ -11,6 +11,7 @@ import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../theme/tokens';
 import { RISK_APPEARANCE } from './RiskBadge';
 
@@ -34,11 +35,13 @@ export interface StatusRowProps {
 /** What is known about the place where the user is now. */
 export function StatusRow({ status, onPress }: StatusRowProps): ReactNode {
   const { t } = useTranslation();
+  const title = t(`parking.status.${status}.title`);
+  useAnnouncement(title);
   const content = (
     <>
       <IconTile {...APPEARANCE_BY_STATUS[status]} size={48} />
-      <View aria-live="polite" style={styles.texts}>
-        <Text variant="titleMedium">{t(`parking.status.${status}.title`)}</Text>
+      <View style={styles.texts}>
+        <Text variant="titleMedium">{title}</Text>
         <Text variant="bodySmall" color="textSecondary">
           {t(`parking.status.${status}.message`)}
         </Text>

@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import type { Surcharge } from '../../../domain/feeRules';
 import type { PriceInput } from '../../../domain/pricing';
 import { calculateBreakdown, SALES_TAX_PCT, TAG_CURRENCY } from '../../../domain/pricing';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { ExchangeRate } from '../../../hooks/useExchangeRate';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { Tone } from '../../../theme/colors';
@@ -35,6 +36,7 @@ export function Receipt({ input, rate, surcharge }: ReceiptProps): ReactNode {
   const breakdown = calculateBreakdown(input);
   const total = formatMoney(breakdown.finalHome, currency);
   const hasFee = surcharge.pct > 0;
+  useAnnouncement(`${t('prices.youPay')} ${total}`);
 
   function describeTotal(): string {
     if (breakdown.discounts.length > 0) {

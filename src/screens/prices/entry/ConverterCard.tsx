@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { isIncompleteAmount } from '../../../domain/keypad';
 import { PRICE_RULE } from '../../../domain/numberInput';
 import { TAG_CURRENCY } from '../../../domain/pricing';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useRegionNames } from '../../../i18n/useRegionNames';
 import { radii, spacing } from '../../../theme/tokens';
@@ -49,6 +50,7 @@ export function ConverterCard({
     terms && tagPriceUsd !== null
       ? formatFinalPrice({ ...terms, tagPriceUsd })
       : `${getCurrencySymbol(currency)} –`;
+  useAnnouncement(terms && tagPriceUsd ? `${t('prices.youPay')} ${total}` : null);
   const sectionStyle = [styles.section, isShortScreen && styles.shortSection];
 
   return (
@@ -77,7 +79,7 @@ export function ConverterCard({
           </Text>
           {rate?.isSample && <SampleDataBadge />}
         </View>
-        <View aria-live="polite" style={styles.row}>
+        <View style={styles.row}>
           <LargeAmount
             text={total}
             color="onPrimaryContainer"
