@@ -6,6 +6,7 @@ import MapView, {
   type Details,
   type Region,
 } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CircleOverlay, MarkerOverlay, PolygonOverlay, toLatLng } from './GoogleMapOverlays';
 import { createGoogleMapStyle } from './googleMapStyle';
@@ -35,6 +36,7 @@ function toMapCamera(region: Region, mapWidth: number): MapCamera {
 export function GoogleMapView(props: MapViewProps): ReactElement {
   const { camera, padding, palette, polygons, circles, markers, isInteractive } = props;
   const windowWidth = useWindowDimensions().width;
+  const isMotionReduced = useReducedMotion();
   const [mapWidth, setMapWidth] = useState(windowWidth);
   const [isReady, setIsReady] = useState(false);
   const mapRef = useRef<MapView>(null);
@@ -47,11 +49,16 @@ export function GoogleMapView(props: MapViewProps): ReactElement {
 
   // A change of padding moves the centre of the visible region, so the target is applied again.
   useEffect(() => {
-    if (isReady) {
-      const duration = CAMERA_ANIMATION_MS;
-      mapRef.current?.animateCamera(toNativeCamera(targetCameraRef.current), { duration });
+    if (!isReady) {
+      return;
     }
-  }, [camera, isReady, padding.top, padding.bottom]);
+    const nativeCamera = toNativeCamera(targetCameraRef.current);
+    if (isMotionReduced) {
+      mapRef.current?.setCamera(nativeCamera);
+    } else {
+      mapRef.current?.animateCamera(nativeCamera, { duration: CAMERA_ANIMATION_MS });
+    }
+  }, [camera, isMotionReduced, isReady, padding.top, padding.bottom]);
 
   function handleRegionChange(region: Region, { isGesture }: Details): void {
     const currentCamera = toMapCamera(region, mapWidth);
