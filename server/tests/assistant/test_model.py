@@ -12,6 +12,7 @@ from dev.processes import find_free_port
 from tests.support.servers import INSTALL_HEADERS, serve_app, wait_until
 
 BODY = {"parkId": "magic-kingdom", "language": "en", "partyAges": [], "question": "What next?"}
+EVENT_STREAM_HEAD = b"HTTP/1.1 200 OK\r\nContent-Type: text/event-stream\r\n"
 FAULTS = ["stall", "drop", "truncate", "garbage", "error_event"]
 
 
@@ -263,3 +264,30 @@ async def test_failure_log_names_the_cause_and_not_the_question(ask, endpoint):
 
     assert "InternalServerError" in str(logs)
     assert "secret" not in str(logs)
+
+
+@pytest.mark.parametrize(
+    "raw_response",
+    [
+        b"",
+        b"not HTTP\r\n\r\n",
+        b"HTTP/1.1 200 OK\r\nContent-Type: text/html\r\nContent-Length: 6\r\n\r\n<html>",
+        EVENT_STREAM_HEAD + b"Transfer-Encoding: chunked\r\n\r\nzz\r\n",
+        EVENT_STREAM_HEAD + b"Content-Encoding: gzip\r\n\r\nplain",
+        b"HTTP/1.1 401 Unauthorized\r\nContent-Length: 100\r\n\r\n{",
+    ],
+    ids=["empty", "not HTTP", "HTML", "invalid chunk", "invalid gzip", "truncated error"],
+)
+async def test_invalid_http_response_falls_back(ask, services, raw_response):
+    async def send_raw_response(reader, writer):
+        await reader.readuntil(b'"stream"')
+        writer.write(raw_response)
+        writer.close()
+
+    async with await asyncio.start_server(send_raw_response, "127.0.0.1") as server:
+        services.model_client.sdk.base_url = (
+            f"http://127.0.0.1:{server.sockets[0].getsockname()[1]}"
+        )
+        reply = await ask("What next?")
+
+    assert reply.start["responder"] == "builtin"

@@ -9,7 +9,7 @@ from typing import Literal
 import httpx2
 import openai
 from openai.types.chat import ChatCompletionMessageParam
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel
 
 from orlio.settings import Settings
 
@@ -69,8 +69,9 @@ class ModelClient:
                         raise ModelError("model_timeout", "TimeoutError") from None
                     yield ELLIPSIS
                     return
-                except (openai.APIError, httpx2.HTTPError, ValidationError) as error:
-                    # An error's message can quote the prompt, so only its type is kept.
+                except Exception as error:
+                    # The SDK passes some of its transport's errors on unwrapped. A message can
+                    # quote the prompt, so only the type is kept.
                     raise ModelError("model_failed", type(error).__name__) from None
                 if piece is None:
                     return
