@@ -28,6 +28,14 @@ const ALL_VARIANTS = [
   'it-dark-430x932',
 ];
 
+const { values: options } = parseArgs({
+  options: {
+    only: { type: 'string', default: '' },
+    scale: { type: 'string', default: '1' },
+    variants: { type: 'string', default: ALL_VARIANTS.join() },
+  },
+});
+
 async function loadScenes(namePattern: RegExp) {
   const scenes: Scene[] = [];
   for (const fileName of readdirSync(SCENES_DIRECTORY)) {
@@ -52,7 +60,7 @@ async function captureScene(browser: Browser, appUrl: string, scene: Scene, vari
     locale: getLocaleTag(language, []),
     colorScheme: colorScheme === 'dark' ? 'dark' : 'light',
     viewport: { width, height },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: Number(options.scale),
   });
   const press: SceneContext['press'] = (role, accessibleName) =>
     page.getByRole(role, { name: accessibleName }).last().click();
@@ -87,17 +95,11 @@ async function captureVariant(browser: Browser, appUrl: string, scenes: Scene[],
 }
 
 async function captureScenes() {
-  const { values } = parseArgs({
-    options: {
-      only: { type: 'string', default: '' },
-      variants: { type: 'string', default: ALL_VARIANTS.join() },
-    },
-  });
-  const scenes = await loadScenes(new RegExp(values.only));
+  const scenes = await loadScenes(new RegExp(options.only));
   const browser = await launchBrowser();
   const { appUrl, stopStack } = await startStack();
   try {
-    for (const variant of values.variants.split(',')) {
+    for (const variant of options.variants.split(',')) {
       await captureVariant(browser, appUrl, scenes, variant);
     }
   } finally {
