@@ -18,6 +18,7 @@ import { getDefaultCurrency } from '../../domain/countries';
 import { resolveSurcharge } from '../../domain/feeRules';
 import { FEE_RULE, parseNumberInput } from '../../domain/numberInput';
 import { useFeeRules } from '../../hooks/useFeeRules';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import { spacing } from '../../theme/tokens';
 import { CardFeeRow } from './CardFeeRow';
@@ -33,6 +34,7 @@ export function HomeCountryScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
+  const isShortScreen = useIsShortScreen();
   const feeRules = useFeeRules();
   const { country, source, setCountry } = useHomeCountry();
   const [chosenCurrency, setChosenCurrency] = useState<string | null>(null);
@@ -42,6 +44,7 @@ export function HomeCountryScreen(): ReactNode {
   const fee = feeText === null ? null : parseNumberInput(feeText, FEE_RULE);
   const surchargePctOverride = fee?.isValid ? fee.value : null;
   const isComplete = country !== null && currency !== null && fee?.isValid !== false;
+  const hasRoomForIntroduction = !isShortScreen || feeText === null;
 
   function changeCountry(newCountry: string): void {
     setCountry(newCountry);
@@ -73,10 +76,12 @@ export function HomeCountryScreen(): ReactNode {
           />
         </>
       }>
-      <View style={styles.introduction}>
-        <Title variant="headline">{t('onboarding.title')}</Title>
-        <Text color="textSecondary">{t('onboarding.introduction')}</Text>
-      </View>
+      {hasRoomForIntroduction && (
+        <View style={styles.introduction}>
+          <Title variant="headline">{t('onboarding.title')}</Title>
+          <Text color="textSecondary">{t('onboarding.introduction')}</Text>
+        </View>
+      )}
       <ListCard>
         <CountryRow country={country} source={source} onChange={changeCountry} />
         {currency ? (

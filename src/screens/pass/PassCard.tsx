@@ -150,7 +150,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.brandSurface,
   },
-  skyline: { flexGrow: 1, minHeight: 110 },
+  skyline: { flexGrow: 1, minHeight: 136 },
   skylineArtwork: { position: 'absolute', inset: 0 },
   titleRow: {
     zIndex: 1,
