@@ -104,3 +104,17 @@ async def test_request_for_a_type_of_ride_that_the_party_cannot_ride_is_said_to_
     reply = await ask("Best roller coaster?", partyAges=[2, 35])
 
     assert reply.text.startswith("No open ride of that kind is sure to suit everyone")
+
+
+async def test_follow_up_with_a_bare_age_asks_the_same_about_another_child(ask):
+    history = [{"role": "user", "text": "minha filha de 4 anos pode ir na Space Mountain?"}]
+
+    reply = await ask("e o de 9?", language="pt", history=history)
+
+    assert "Space Mountain é 112 cm (44 polegadas). Para uma criança de 9 anos" in reply.text
+
+
+async def test_timid_child_is_told_which_rides_are_dark(ask):
+    reply = await ask("My 4 year old is afraid of the dark, what should we avoid?")
+
+    assert "Haunted Mansion" in reply.text.split("dark or scary scenes:")[1]

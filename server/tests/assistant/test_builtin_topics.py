@@ -100,3 +100,9 @@ async def test_question_outside_the_scope_is_declined(ask):
 
     assert reply.text.startswith("I can’t answer that one.")
     assert reply.cards == []
+
+
+async def test_choice_between_parks_is_sent_to_the_planner(ask):
+    reply = await ask("We have 5 days, which parks should we visit?")
+
+    assert "“Plan across parks”" in reply.text

@@ -131,6 +131,19 @@ def add_measure_first(answer: Answer, facts: Facts, states: Sequence[AttractionS
         _add_intense_versions(answer, facts, states)
 
 
+def _add_scary_rides(answer: Answer, facts: Facts) -> None:
+    names = [
+        state.attraction.name
+        for state in facts.states.values()
+        if state.attraction.kind == "ride"
+        and state.eligibility <= Eligibility.MEASURE_FIRST
+        and not {"dark", "scary"}.isdisjoint(state.attraction.cautions)
+    ]
+    if names:
+        answer.start_paragraph()
+        answer.add_sentence("avoid_rides", rides=answer.translator.format_list(names))
+
+
 def answer_rides_for_riders(answer: Answer, facts: Facts) -> None:
     question = facts.question
     is_about_waits = question.has_cue(Cue.WAIT, Cue.UNCROWDED)
@@ -150,6 +163,10 @@ def answer_rides_for_riders(answer: Answer, facts: Facts) -> None:
         return
     rider = answer.translator.format_rider(shortest_rider)
     add_recommendations(answer, facts, "ride_for_rider", offers, rider=rider)
+    if offers and sum(not rider.is_adult for rider in facts.riders) > 1:
+        answer.add_sentence("suits_all_riders")
+    if question.has_cue(Cue.SCARY):
+        _add_scary_rides(answer, facts)
     if question.has_cue(Cue.GENTLE, Cue.SCARY):
         return
     borderline = sort_by_value(facts, list_candidates(facts, Eligibility.MEASURE_FIRST))

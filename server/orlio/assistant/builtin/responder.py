@@ -71,7 +71,10 @@ def compose_answer(question: Question, language: Language, facts: Facts | None) 
         answer.add_notice("allergy")
         answer.start_paragraph()
     retired_attraction = question.subjects.retired_attraction
-    if question.intent is Intent.OUT_OF_SCOPE:
+    is_general = question.intent in (Intent.OUT_OF_SCOPE, Intent.NEXT_RIDE, Intent.RIDES_FOR_AGE)
+    if is_general and question.has_cue(Cue.PARK_CHOICE) and not question.subjects.has_attraction:
+        answer.add_sentence("park_choice")
+    elif question.intent is Intent.OUT_OF_SCOPE:
         _answer_out_of_scope(answer, question)
     elif facts is None:
         _answer_without_park(answer, question)

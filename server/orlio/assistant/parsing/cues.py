@@ -76,6 +76,7 @@ class Cue(StrEnum):
     WHEN = auto()
     TOMORROW = auto()
     PARK = auto()
+    PARK_CHOICE = auto()
     SHOW = auto()
     PARADE = auto()
     FIREWORKS = auto()

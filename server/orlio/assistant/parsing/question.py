@@ -8,7 +8,7 @@ from babel.dates import get_day_names
 
 from orlio.assistant.parsing.cues import CHILD_CUES, FUNCTION_CUES, Cue
 from orlio.assistant.parsing.intents import Evidence, classify_intent
-from orlio.assistant.parsing.measurements import read_measurements
+from orlio.assistant.parsing.measurements import Measurements, read_measurements
 from orlio.assistant.parsing.scanner import scan_text
 from orlio.assistant.parsing.subjects import resolve_subjects
 from orlio.assistant.parsing.text import normalize_text
@@ -30,6 +30,7 @@ _ATTRACTION_CUES = (Cue.WAIT, Cue.STATUS, Cue.HEIGHT, Cue.CAN_RIDE, Cue.SCARY, C
 
 _DECISIVE_CUES = (Cue.NEXT, Cue.FINISHED, Cue.STATUS, Cue.WAIT, Cue.OFF_TOPIC)
 
+_BARE_AGE_PATTERN = re.compile(r"(?<![0-9])(?:1[0-7]|[1-9])(?![0-9])")
 _CLAUSE_END_PATTERN = re.compile(r"[,.](?![0-9])|[;?!？！、。\n]")
 _BACKGROUND_INTENTS = (Intent.LOGISTICS, Intent.DINING, Intent.OUT_OF_SCOPE)
 _EXPLICIT_CUES_BY_INTENT = {
@@ -144,4 +145,10 @@ def parse_question(
     previous_texts = [turn.text for turn in history if turn.role == "user"]
     if not previous_texts or len(text) > MAX_FOLLOW_UP_LENGTH:
         return question
-    return _apply_context(question, _parse_text(previous_texts[-1], language, park_id))
+    previous = _parse_text(previous_texts[-1], language, park_id)
+    # After a question about one child, "and the one who is 9?" asks the same about another.
+    ages = tuple(int(age) for age in _BARE_AGE_PATTERN.findall(normalize_text(text)))
+    is_bare = question.intent is Intent.OUT_OF_SCOPE and not question.unknown_word_count
+    if is_bare and ages and previous.measurements.ages:
+        return replace(previous, measurements=Measurements(ages, heights_cm=()))
+    return _apply_context(question, previous)
