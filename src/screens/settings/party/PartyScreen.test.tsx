@@ -60,6 +60,15 @@ test('switching the unit converts the text and keeps the stored height', async (
   expect(await readSettings(services)).toMatchObject({ ...ONE_CHILD, heightUnit: 'in' });
 });
 
+test('a height typed in the other unit is accepted once the unit is switched', async () => {
+  const services = await openParty(ONE_CHILD);
+  typeText('Height of person 1', '48');
+
+  await pressByRole('tab', 'Inches');
+
+  expect((await readSettings(services)).partyHeightsCm).toEqual([121.92]);
+});
+
 test.each([
   ['an emptied height', 'Height of person 1', ''],
   ["an adult's height", 'Age of person 1', '18'],

@@ -79,11 +79,12 @@ export function usePartyDraft(): PartyDraft {
       updateMember(id, { heightText, heightCm: parseHeight(heightText, heightUnit) }),
     setHeightUnit: unit => {
       void updateSettings({ heightUnit: unit });
-      // Only the text is converted, so switching units never changes a stored height.
-      setMembers(
+      // Only the text is converted, so switching units never changes a stored height. Invalid text
+      // is parsed again, since it may have been typed in the new unit.
+      replaceMembers(
         members.map(member =>
           member.heightCm === null
-            ? member
+            ? { ...member, heightCm: parseHeight(member.heightText, unit) }
             : { ...member, heightText: formatNumber(convertHeight(member.heightCm, unit)) },
         ),
       );
