@@ -92,6 +92,17 @@ describe('park chip', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  it('keeps looking for the park after a visit to another tab', async () => {
+    services.location.setPosition(null);
+    await launchWithPass();
+    await waitFor(() => expect(services.location.listeners.size).toBe(1));
+
+    await pressByRole('tab', 'Settings');
+    await pressByRole('tab', 'Parks');
+
+    expect(screen.getByText(/^Looking for your park/)).toBeOnTheScreen();
+  });
+
   it('stops waiting for a fix when another tab opens', async () => {
     services.location.setPosition(null);
     await launchWithPass();

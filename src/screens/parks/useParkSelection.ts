@@ -42,8 +42,13 @@ export function useParkDetection(): void {
       return undefined;
     }
     const abortController = new AbortController();
-    const detectPark = async (): Promise<void> =>
-      applyFix(await getFreshFix(abortController.signal));
+    async function detectPark(): Promise<void> {
+      const fix = await getFreshFix(abortController.signal);
+      // A cancelled wait says nothing about where the user is.
+      if (!abortController.signal.aborted) {
+        applyFix(fix);
+      }
+    }
     // A detection from before a long absence expires now, not after the wait for a fix.
     expireDetection();
     void detectPark();
