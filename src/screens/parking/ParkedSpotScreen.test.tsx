@@ -91,7 +91,7 @@ describe('Clear spot', () => {
     await pressButton('Clear spot');
 
     await pressButton('Undo');
-    await runTimeouts(10_000);
+    await runTimeouts(12_000);
 
     expect(getStoredSpot(services)).toEqual({ ...SAVED_SPOT, ...spotWithPhoto });
     expect([...services.photos.savedNames]).toEqual(['row.jpg']);
@@ -101,7 +101,7 @@ describe('Clear spot', () => {
     const { photos } = await openSpot({ spot: spotWithPhoto });
     await pressButton('Clear spot');
 
-    await runTimeouts(10_000);
+    await runTimeouts(12_000);
 
     expect([...photos.savedNames, ...photos.temporaryUris]).toEqual([]);
   });

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { TOAST_WITH_ACTION_DURATION_MS, useToast } from '../../../components/toast/useToast';
+import { useToast } from '../../../components/toast/useToast';
+import { useUndoToast } from '../../../components/toast/useUndoToast';
 import { useServices } from '../../../context/SessionContext';
 import type { Coordinates } from '../../../domain/geometry';
 import { useParkedSpot } from './useParkedSpot';
-
-/** Outlasts the toast's Undo button, including its animations. */
-const PHOTO_DELETION_DELAY_MS = TOAST_WITH_ACTION_DURATION_MS + 2000;
 
 /** Returns a function that opens walking directions in the phone's maps app. */
 export function useWalkBack(): (spot: Coordinates) => void {
@@ -24,21 +22,16 @@ export function useWalkBack(): (spot: Coordinates) => void {
 export function useClearSpot(): () => Promise<void> {
   const { t } = useTranslation();
   const { clearSpot } = useParkedSpot();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
 
   return async () => {
     const clearedSpot = await clearSpot();
-    if (!clearedSpot) {
-      return;
+    if (clearedSpot) {
+      showUndoToast({
+        message: t('parking.spot.cleared'),
+        onUndo: clearedSpot.restore,
+        onExpire: clearedSpot.deletePhoto,
+      });
     }
-    const timer = setTimeout(clearedSpot.deletePhoto, PHOTO_DELETION_DELAY_MS);
-    const undoClear = (): void => {
-      clearTimeout(timer);
-      void clearedSpot.restore();
-    };
-    showToast({
-      message: t('parking.spot.cleared'),
-      action: { label: t('common.undo'), onPress: undoClear },
-    });
   };
 }

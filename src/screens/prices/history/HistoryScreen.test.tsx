@@ -1,7 +1,8 @@
-import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestServices, TEST_NOW } from '../../../../test/createTestServices';
 import { createScanEntries, createScanRecord } from '../../../../test/fixtures/scanRecords';
 import { pressButton, renderApp, restartApp } from '../../../../test/renderApp';
+import { setUpLongTimeouts } from '../../../../test/support/longTimeouts';
 import { findRow, openBreakdown, saveBreakdown } from '../../../../test/support/priceActions';
 
 const CAP = createScanRecord({ imageFileName: 'cap.jpg' });
@@ -12,6 +13,8 @@ const EURO_MUG = createScanRecord({
   finalHome: 18.87,
   createdAt: '2027-01-13T16:00:00.000Z',
 });
+
+const runTimeouts = setUpLongTimeouts();
 
 async function renderHistory(scans, settings = {}) {
   const services = createTestServices();
@@ -130,10 +133,9 @@ describe('deleting', () => {
   test('removes the photo file once Undo has expired', async () => {
     const { photos } = await openCapEditor();
 
-    jest.useFakeTimers();
-    await fireEventAsync.press(screen.getByRole('button', { name: 'Delete' }));
-    act(() => jest.advanceTimersByTime(15_000));
-    jest.useRealTimers();
+    await pressButton('Delete');
+    await screen.findByRole('button', { name: 'Undo' });
+    await runTimeouts(12_000);
 
     expect([...photos.savedNames, ...photos.temporaryUris]).toEqual([]);
   });
