@@ -10,7 +10,7 @@ from fastapi.encoders import jsonable_encoder
 from dev.database import DEFAULT_DATABASE_URL
 from dev.regions import LOCALES_BY_LANGUAGE, get_countries, get_region_names
 from orlio.catalog.export import export_parks
-from orlio.fx.fees import get_fee_rules
+from orlio.fx.fees import EU_COUNTRIES, get_fee_rules
 from orlio.main import create_app
 from orlio.services import create_services
 from orlio.settings import Settings
@@ -21,6 +21,7 @@ GENERATED_DIRECTORY = SERVER_DIRECTORY.parent / "src" / "generated"
 
 BUNDLED_DATA: dict[str, Callable[[], object]] = {
     "parks.json": export_parks,
+    "euCountries.json": lambda: EU_COUNTRIES,
     "feeRules.json": get_fee_rules,
     "zones.json": load_bundled_zones,
     "regions/countries.json": get_countries,

@@ -24,6 +24,10 @@ test.each([
   });
 });
 
+test('a whole percentage has no floating-point error', () => {
+  expect(calculateAllowanceUsage(BRAZIL_ALLOWANCE, [290], 1).usedPct).toBe(29);
+});
+
 test('subtotals are converted to the currency of the allowance', () => {
   const usage = calculateAllowanceUsage({ amount: 390, currency: 'GBP' }, [21.3, 106.5], 0.79);
 

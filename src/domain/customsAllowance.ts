@@ -1,3 +1,4 @@
+import euCountries from '../generated/euCountries.json';
 import { convertAmount, sumAmounts } from './pricing';
 
 /** The value of goods that one adult air traveller brings home duty-free. */
@@ -11,15 +12,12 @@ export interface AllowanceUsage {
   usedAmount: number;
   /** Negative once the allowance is exceeded. */
   remainingAmount: number;
-  /** `usedAmount` over the allowance. It can exceed 1. */
-  fraction: number;
+  /** `usedAmount` as a percentage of the allowance. It can exceed 100. */
+  usedPct: number;
   level: 'normal' | 'warning' | 'exceeded';
 }
 
-const WARNING_FRACTION = 0.8;
-
-const EU_COUNTRIES =
-  'AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK'.split(' ');
+const WARNING_PCT = 80;
 
 // docs/prices.md lists the source and date of each figure.
 const EU_ALLOWANCE: CustomsAllowance = { amount: 430, currency: 'EUR' };
@@ -36,7 +34,7 @@ const NATIONAL_ALLOWANCES: Readonly<Record<string, CustomsAllowance>> = {
 
 /** Returns the allowance of `country`, or null when there is no sourced figure. */
 export function findCustomsAllowance(country: string): CustomsAllowance | null {
-  return EU_COUNTRIES.includes(country) ? EU_ALLOWANCE : (NATIONAL_ALLOWANCES[country] ?? null);
+  return euCountries.includes(country) ? EU_ALLOWANCE : (NATIONAL_ALLOWANCES[country] ?? null);
 }
 
 /** Compares purchases with `allowance`. `fxRate` is the allowance's currency per USD. */
@@ -46,18 +44,18 @@ export function calculateAllowanceUsage(
   fxRate: number,
 ): AllowanceUsage {
   const usedAmount = convertAmount(sumAmounts(subtotalsUsd), fxRate, allowance.currency);
-  const fraction = usedAmount / allowance.amount;
+  const usedPct = (100 * usedAmount) / allowance.amount;
   return {
     usedAmount,
     remainingAmount: sumAmounts([allowance.amount, -usedAmount]),
-    fraction,
-    level: getUsageLevel(fraction),
+    usedPct,
+    level: getUsageLevel(usedPct),
   };
 }
 
-function getUsageLevel(fraction: number): AllowanceUsage['level'] {
-  if (fraction > 1) {
+function getUsageLevel(usedPct: number): AllowanceUsage['level'] {
+  if (usedPct > 100) {
     return 'exceeded';
   }
-  return fraction >= WARNING_FRACTION ? 'warning' : 'normal';
+  return usedPct >= WARNING_PCT ? 'warning' : 'normal';
 }

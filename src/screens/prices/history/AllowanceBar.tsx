@@ -52,12 +52,12 @@ export function AllowanceBar({ allowance, country, scans }: AllowanceBarProps): 
           {title}
         </Text>
         <Text variant="numeric" color="onBrandSurface">
-          {formatPercent(Math.floor(usage.fraction * 100))}
+          {formatPercent(Math.floor(usage.usedPct))}
         </Text>
       </View>
       <ProgressBar
         label={title}
-        progress={usage.fraction}
+        progress={usage.usedPct / 100}
         fillColor={colors[FILL_COLORS[usage.level]]}
         trackColor={TRACK_COLOR}
       />
