@@ -15,3 +15,12 @@ configure({ asyncUtilTimeout: 15_000 });
 
 // TanStack Query notifies components from a timer, which runs outside the test's own `act` calls.
 notifyManager.setNotifyFunction(notify => act(notify));
+
+// Lists and navigators also set their state from timers. Reanimated's frames have no delay.
+const setNativeTimeout = globalThis.setTimeout;
+Object.assign(globalThis, {
+  setTimeout: (callback: (...args: unknown[]) => void, delayMs = 0, ...args: unknown[]) => {
+    const runInAct = () => act(() => void callback(...args));
+    return setNativeTimeout(delayMs > 0 ? runInAct : callback, delayMs, ...args);
+  },
+});
