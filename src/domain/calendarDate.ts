@@ -4,3 +4,8 @@ export function addDays(date: string, dayCount: number): string {
   time.setUTCDate(time.getUTCDate() + dayCount);
   return time.toISOString().slice(0, 10);
 }
+
+/** Returns the midnight before `time` in the phone's time zone, in epoch milliseconds. */
+export function getStartOfDay(time: Date): number {
+  return new Date(time).setHours(0, 0, 0, 0);
+}

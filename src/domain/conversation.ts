@@ -73,11 +73,6 @@ export type Message = Question | Answer;
 export type Conversation = z.infer<typeof conversationSchema>;
 export type Turn = Pick<Message, 'role' | 'text'>;
 
-/** Counts code points, as the server does. */
-export function countCharacters(text: string): number {
-  return [...text].length;
-}
-
 /** Returns the empty answer to `question`, as it is before the first event. */
 export function createPendingAnswer(
   id: string,

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { DAY_MS } from './duration';
 import {
   computePassTerm,
   countRemainingDays,
@@ -9,10 +10,8 @@ import {
   type PurchaseStatus,
 } from './entitlement';
 
-const DAY = 86_400_000;
-
 function createPurchase(day: number, status: PurchaseStatus = 'purchased'): PassPurchase {
-  return { transactionId: `day-${day}`, productId: 'trip_pass', purchasedAt: day * DAY, status };
+  return { transactionId: `day-${day}`, productId: 'trip_pass', purchasedAt: day * DAY_MS, status };
 }
 
 function createHistory(purchases: PassPurchase[], approvalRequestedAt: number | null = null) {
@@ -28,29 +27,29 @@ describe('computePassTerm', () => {
     ['day 0, and day 20 pending', [createPurchase(0), createPurchase(20, 'pending')], 30],
     ['day 0, consumed, and day 20', [createPurchase(0, 'consumed'), createPurchase(20)], 60],
   ])('computes the expiry of passes bought on %s', (_name, purchases, expectedDay) => {
-    expect(computePassTerm(purchases)?.expiresAt).toBe(expectedDay * DAY);
+    expect(computePassTerm(purchases)?.expiresAt).toBe(expectedDay * DAY_MS);
   });
 
   test('reports the latest paid purchase', () => {
     expect(computePassTerm([createPurchase(20), createPurchase(0)])).toMatchObject({
       transactionId: 'day-20',
-      purchasedAt: 20 * DAY,
+      purchasedAt: 20 * DAY_MS,
     });
   });
 });
 
 describe('deriveEntitlement', () => {
   test.each([
-    [30 * DAY - 1, 'active'],
-    [30 * DAY, 'expired'],
-    [400 * DAY, 'expired'],
-    [-5 * DAY, 'active'],
+    [30 * DAY_MS - 1, 'active'],
+    [30 * DAY_MS, 'expired'],
+    [400 * DAY_MS, 'expired'],
+    [-5 * DAY_MS, 'active'],
   ])('a pass bought at time 0 is, at time %d, %s', (now, expectedState) => {
     expect(deriveEntitlement(createHistory([createPurchase(0)]), now).state).toBe(expectedState);
   });
 
   test('is none when the only purchase was refunded', () => {
-    expect(deriveEntitlement(createHistory([createPurchase(0, 'revoked')]), DAY)).toEqual({
+    expect(deriveEntitlement(createHistory([createPurchase(0, 'revoked')]), DAY_MS)).toEqual({
       state: 'none',
     });
   });
@@ -58,24 +57,24 @@ describe('deriveEntitlement', () => {
   test('is pending when a purchase awaits approval after an expired pass', () => {
     const history = createHistory([createPurchase(0), createPurchase(40, 'pending')]);
 
-    expect(deriveEntitlement(history, 43 * DAY)).toEqual({
+    expect(deriveEntitlement(history, 43 * DAY_MS)).toEqual({
       state: 'pending',
-      pendingSince: 40 * DAY,
+      pendingSince: 40 * DAY_MS,
     });
   });
 
   test('stays active while an extension awaits approval', () => {
-    const history = createHistory([createPurchase(0)], 5 * DAY);
+    const history = createHistory([createPurchase(0)], 5 * DAY_MS);
 
-    expect(deriveEntitlement(history, 5 * DAY)).toMatchObject({
+    expect(deriveEntitlement(history, 5 * DAY_MS)).toMatchObject({
       state: 'active',
-      pendingSince: 5 * DAY,
+      pendingSince: 5 * DAY_MS,
     });
   });
 
   test.each([
-    [DAY - 1, 'pending'],
-    [DAY, 'none'],
+    [DAY_MS - 1, 'pending'],
+    [DAY_MS, 'none'],
   ])('an approval request made at time 0 is, at time %d, %s', (now, expectedState) => {
     expect(deriveEntitlement(createHistory([], 0), now).state).toBe(expectedState);
   });
@@ -84,11 +83,11 @@ describe('deriveEntitlement', () => {
 test.each([
   [0, 30],
   [1, 30],
-  [2 * DAY, 28],
-  [30 * DAY - 1, 1],
-  [31 * DAY, 0],
+  [2 * DAY_MS, 28],
+  [30 * DAY_MS - 1, 1],
+  [31 * DAY_MS, 0],
 ])('countRemainingDays at time %d of a 30-day pass is %d', (now, expectedCount) => {
-  expect(countRemainingDays(30 * DAY, now)).toBe(expectedCount);
+  expect(countRemainingDays(30 * DAY_MS, now)).toBe(expectedCount);
 });
 
 describe('mergePurchases', () => {
@@ -123,9 +122,9 @@ describe('mergePurchases', () => {
 
   test.each([
     ['a new paid purchase ends', 6, null],
-    ['a known purchase does not end', 0, 5 * DAY],
+    ['a known purchase does not end', 0, 5 * DAY_MS],
   ])('%s the approval request', (_name, listedDay, expectedRequestedAt) => {
-    const history = createHistory([createPurchase(0)], 5 * DAY);
+    const history = createHistory([createPurchase(0)], 5 * DAY_MS);
     const list = { purchases: [createPurchase(listedDay)], isExhaustive: false };
 
     expect(mergePurchases(history, list).approvalRequestedAt).toBe(expectedRequestedAt);
@@ -152,7 +151,7 @@ describe('properties', () => {
           balance = Math.max(0, balance + (days.includes(day) ? 30 : 0) - 1);
         }
 
-        expect(getExpiry(days.map(purchaseDay => createPurchase(purchaseDay)))).toBe(day * DAY);
+        expect(getExpiry(days.map(purchaseDay => createPurchase(purchaseDay)))).toBe(day * DAY_MS);
       }),
       options,
     );
@@ -179,7 +178,7 @@ describe('properties', () => {
       fc.property(purchasesArbitrary, fc.integer({ min: 401, max: 900 }), (purchases, day) => {
         const addedTime = getExpiry([...purchases, createPurchase(day)]) - getExpiry(purchases);
 
-        expect(addedTime).toBeGreaterThanOrEqual(30 * DAY);
+        expect(addedTime).toBeGreaterThanOrEqual(30 * DAY_MS);
       }),
       options,
     );

@@ -1,4 +1,5 @@
-export const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from './duration';
+
 export const PASS_DURATION_DAYS = 30;
 export const PASS_DURATION_MS = PASS_DURATION_DAYS * DAY_MS;
 

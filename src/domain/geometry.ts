@@ -11,7 +11,7 @@ export type Ring = readonly (readonly [lat: number, lng: number])[];
 
 const EARTH_RADIUS_M = 6_371_008.8;
 
-function toRadians(degrees: number): number {
+export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
@@ -58,8 +58,9 @@ export function findNearestBoundaryPoint(point: Coordinates, ring: Ring): Coordi
   return nearest.point;
 }
 
-function toClosedGeoJsonRing(ring: Ring): number[][] {
-  return [...ring, ...ring.slice(0, 1)].map(([lat, lng]) => [lng, lat]);
+/** Returns `ring` with its first vertex repeated at the end. */
+export function closeRing(ring: Ring): Ring {
+  return [...ring, ...ring.slice(0, 1)];
 }
 
 /**
@@ -72,7 +73,7 @@ export function createPolygonPredicate(
   const { southWest, northEast } = getBounds(outline);
   const polygon: Parameters<typeof booleanPointInPolygon>[1] = {
     type: 'Polygon',
-    coordinates: [outline, ...holes].map(toClosedGeoJsonRing),
+    coordinates: [outline, ...holes].map(ring => closeRing(ring).map(([lat, lng]) => [lng, lat])),
     bbox: [southWest.lng, southWest.lat, northEast.lng, northEast.lat],
   };
   return ({ lat, lng }) => booleanPointInPolygon([lng, lat], polygon);

@@ -1,3 +1,4 @@
+import { countCharacters } from './textLength';
 import { normalizeSearchText } from './textSearch';
 import { isHalfOfDayMissing, parseTimeInput } from './timeOfDay';
 import type { ItemKind, PlanItem } from './trip';
@@ -18,13 +19,13 @@ export interface DraftValidation {
   timeError: 'invalidTime' | 'ambiguousTime' | null;
 }
 
-function cleanTitle(title: string): string {
+function normalizeTitle(title: string): string {
   return title.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
-/** Counts code points, so that an emoji is not two characters. */
+/** Returns the length of `title` as it is saved. */
 export function countTitleLength(title: string): number {
-  return [...cleanTitle(title)].length;
+  return countCharacters(normalizeTitle(title));
 }
 
 /**
@@ -64,7 +65,7 @@ export function validateDraft(
   }
   const fields = {
     kind,
-    title: cleanTitle(title),
+    title: normalizeTitle(title),
     time,
     isFixedTime: isFixedTime && time !== null,
   };

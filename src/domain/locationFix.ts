@@ -1,3 +1,4 @@
+import { MINUTE_MS } from './duration';
 import type { Coordinates } from './geometry';
 
 /** A position reported by the device. */
@@ -13,7 +14,7 @@ const MAX_FIX_AGE_MS = 10_000;
 // With the approximate-location permission, the system reports a kilometre-scale position and
 // refreshes it only a few times an hour, so waiting for a newer one would always time out.
 const MIN_APPROXIMATE_ACCURACY_M = 1000;
-const MAX_APPROXIMATE_FIX_AGE_MS = 20 * 60_000;
+const MAX_APPROXIMATE_FIX_AGE_MS = 20 * MINUTE_MS;
 
 /** Whether a position with `accuracyM` needs the user to check the pin. */
 export function isImprecise(accuracyM: number): boolean {

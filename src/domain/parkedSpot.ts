@@ -57,16 +57,6 @@ export function getDoneCount({ checklistDone }: ParkedSpot): number {
   return checklistDone.filter(Boolean).length;
 }
 
-/** Counts code points, so that an emoji is one character. */
-export function getNoteLength(text: string): number {
-  return [...text.trim()].length;
-}
-
-/** Returns `text` trimmed and cut to `MAX_NOTE_LENGTH`, never inside a surrogate pair. */
-export function truncateNote(text: string): string {
-  return [...text.trim()].slice(0, MAX_NOTE_LENGTH).join('');
-}
-
 /** Estimates the walk over a straight-line distance. Returns null when it is too far to walk. */
 export function getWalkingMinutes(distanceM: number): number | null {
   return distanceM > MAX_WALKING_DISTANCE_M

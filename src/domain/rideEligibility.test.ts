@@ -1,5 +1,5 @@
-import { parseHeight } from './party';
-import { convertLimitToCm, getEligibility, getPartyEligibility } from './rideEligibility';
+import { parseHeight } from './height';
+import { getEligibility, getPartyEligibility } from './rideEligibility';
 
 const SPACE_MOUNTAIN = { minHeightInches: 44, maxHeightInches: null };
 const ADULT = { age: 38, heightCm: null };
@@ -28,14 +28,6 @@ it.each([32, 35, 38, 40, 42, 44, 48, 51, 52, 54])('admits a height typed as %i i
 
 it('leaves a person above the maximum to the operator', () => {
   expect(getEligibility({ minHeightInches: 36, maxHeightInches: 56 }, ADULT)).toBe('unknown');
-});
-
-it.each([
-  [44, 112],
-  [48, 122],
-  [50, 127],
-])('shows a limit of %i in as %i cm', (inches, expectedCm) => {
-  expect(convertLimitToCm(inches)).toBe(expectedCm);
 });
 
 it('names each age that is too short once, before any unknown height', () => {

@@ -1,5 +1,5 @@
 import type { Attraction } from './attractions';
-import { CENTIMETERS_PER_INCH } from './party';
+import { convertInchesToCm } from './height';
 
 /** The 5th percentile of stature at 13 years (CDC 2000), which clears every ride's minimum. */
 const TEENAGER = { minAge: 13, minHeightCm: 143.6 };
@@ -23,14 +23,12 @@ export type PartyEligibility =
 /** The limits of an attraction that the catalog lacks. */
 export const UNKNOWN_HEIGHT_LIMITS: HeightLimits = { minHeightInches: null, maxHeightInches: null };
 
-/** Rounds as `parseHeight` does, so that a height typed as 44 in equals a limit of 44 in. */
-function convertInchesToCm(inches: number): number {
-  return Math.round(inches * CENTIMETERS_PER_INCH * 1000) / 1000;
-}
-
-/** Converts a limit to whole centimetres. It rounds up, as the signs at the rides do. */
-export function convertLimitToCm(inches: number): number {
-  return Math.ceil(convertInchesToCm(inches));
+/** Returns whether height decides admission, as it does not for most shows and play areas. */
+export function isHeightRelevant({
+  kind,
+  minHeightInches,
+}: Pick<Attraction, 'kind' | 'minHeightInches'>): boolean {
+  return kind === 'ride' || Boolean(minHeightInches);
 }
 
 /** Compares one person with a ride's limits. A child's height is never inferred from the age. */

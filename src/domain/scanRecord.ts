@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { getStartOfDay } from './calendarDate';
 import { calculateBreakdown, sumAmounts } from './pricing';
+import { countCharacters } from './textLength';
 
 export const MAX_LABEL_LENGTH = 60;
 export const MAX_DISCOUNT_COUNT = 3;
@@ -64,7 +66,7 @@ export function sortNewestFirst(records: readonly ScanRecord[]): ScanRecord[] {
 export function groupByDay(records: readonly ScanRecord[]): DayRecords[] {
   const recordsByDay = new Map<number, DayRecords>();
   for (const record of records) {
-    const startOfDay = new Date(record.createdAt).setHours(0, 0, 0, 0);
+    const startOfDay = getStartOfDay(new Date(record.createdAt));
     const dayRecords = recordsByDay.get(startOfDay);
     if (dayRecords) {
       dayRecords.push(record);
@@ -75,11 +77,6 @@ export function groupByDay(records: readonly ScanRecord[]): DayRecords[] {
   return [...recordsByDay.values()];
 }
 
-/** Counts code points, so that an emoji or a rare kanji is not counted twice. */
-export function countLabelCharacters(label: string): number {
-  return [...label.trim()].length;
-}
-
 export function isLabelValid(label: string): boolean {
-  return countLabelCharacters(label) <= MAX_LABEL_LENGTH;
+  return countCharacters(label) <= MAX_LABEL_LENGTH;
 }

@@ -1,5 +1,6 @@
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+import { HOURS_PER_DAY, MINUTES_PER_HOUR } from './duration';
+
+const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
 
 // Accepts 9, 930, 9:30, 9.30, 9h30, 9時30分 and 9:30 Uhr, with an optional half of the day.
 const TIME_PATTERN =

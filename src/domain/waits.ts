@@ -1,4 +1,5 @@
 import type { components } from '../generated/api';
+import { MINUTE_MS } from './duration';
 
 export type ParkWaits = components['schemas']['ParkWaits'];
 export type AttractionWait = components['schemas']['AttractionWait'];
@@ -11,7 +12,7 @@ export type WaitLevel = 'short' | 'medium' | 'long';
 
 export const MAX_SHORT_WAIT_MINUTES = 20;
 const MAX_MEDIUM_WAIT_MINUTES = 45;
-const MAX_LIVE_AGE_MS = 15 * 60_000;
+const MAX_LIVE_AGE_MS = 15 * MINUTE_MS;
 
 /** A park's waits, with the phone's time at which they stop being live. */
 export interface WaitSnapshot {

@@ -2,11 +2,12 @@ import { useMemo } from 'react';
 import { parkCatalogSchema } from '../api/catalogApi';
 import { useApis } from '../context/SessionContext';
 import type { Attraction, Restaurant } from '../domain/attractions';
+import { HOUR_MS } from '../domain/duration';
 import type { ParkId } from '../domain/parks';
 import { createCacheRecordType } from '../storage/cacheRecord';
 import { useCachedResponse } from './useCachedResponse';
 
-const MAX_AGE_MS = 6 * 60 * 60 * 1000;
+const MAX_AGE_MS = 6 * HOUR_MS;
 
 const catalogRecordType = createCacheRecordType('parkCatalog', parkCatalogSchema);
 

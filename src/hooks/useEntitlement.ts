@@ -1,12 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices, useSessionResource } from '../context/SessionContext';
+import { MINUTE_MS } from '../domain/duration';
 import type { Entitlement } from '../domain/entitlement';
 import { deriveEntitlement } from '../domain/entitlement';
 import { createPurchaseStore } from '../storage/purchaseStore';
 
 /** Bounds the timer, whose delay would overflow 32 bits after 24.8 days. */
-const MAX_RECHECK_DELAY_MS = 10 * 60_000;
+const MAX_RECHECK_DELAY_MS = 10 * MINUTE_MS;
 
 /**
  * Returns the entitlement, or null while its record is being read. It re-renders at the moment of

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSession } from '../context/SessionContext';
+import { HOUR_MS } from '../domain/duration';
 import { TAG_CURRENCY } from '../domain/pricing';
 import { fetchedRateRecordType, manualRateRecordType } from '../storage/rateRecords';
 import { useCachedResponse } from './useCachedResponse';
 
-const MAX_AGE_MS = 6 * 60 * 60 * 1000;
+const MAX_AGE_MS = 6 * HOUR_MS;
 
 export interface ExchangeRate {
   /** Units of the currency per USD. */

@@ -1,11 +1,12 @@
 import { feeRulesSchema } from '../api/fxApi';
 import { useApis } from '../context/SessionContext';
+import { DAY_MS } from '../domain/duration';
 import type { CountryFeeRule } from '../domain/feeRules';
 import bundledFeeRules from '../generated/feeRules.json';
 import { createCacheRecordType } from '../storage/cacheRecord';
 import { useCachedResponse } from './useCachedResponse';
 
-const MAX_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = DAY_MS;
 
 const feeRulesRecordType = createCacheRecordType('feeRules', feeRulesSchema);
 

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../context/SessionContext';
+import { MINUTE_MS } from '../domain/duration';
 import type { PassProduct } from '../platform/passStore/PassStore';
 import { withTimeout } from '../platform/passStore/withTimeout';
 
@@ -10,6 +11,6 @@ export function usePassProduct(): UseQueryResult<PassProduct> {
   return useQuery({
     queryKey: ['passProduct'],
     queryFn: () => withTimeout(passStore.getProduct()),
-    staleTime: 10 * 60_000,
+    staleTime: 10 * MINUTE_MS,
   });
 }

@@ -2,12 +2,11 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useSessionResource } from '../context/SessionContext';
 import type { ParkId } from '../domain/parks';
-import { getParkDate } from '../domain/parks';
 import type { PlanItem, TripDay } from '../domain/trip';
 import { listRemainingItems } from '../domain/trip';
 import type { TripState } from '../storage/tripStore';
 import { createTripStore } from '../storage/tripStore';
-import { useNow } from './useNow';
+import { useToday } from './useToday';
 
 /** Returns a part of the stored trip's state, and re-renders only when that part changes. */
 export function useTripState<Part>(selectPart: (state: TripState) => Part): Part {
@@ -16,11 +15,6 @@ export function useTripState<Part>(selectPart: (state: TripState) => Part): Part
 
 export function useTripDay(dayId: string): TripDay | undefined {
   return useTripState(state => state.trip.find(day => day.id === dayId));
-}
-
-/** Returns today's date in Orlando. */
-export function useToday(): string {
-  return getParkDate(useNow());
 }
 
 /** Returns the stops of today's plan that are not ticked off, if that plan is for `parkId`. */

@@ -1,5 +1,6 @@
 import { createTestServices } from '../../test/createTestServices';
 import { CINDERELLA_CASTLE, SPACESHIP_EARTH } from '../../test/fixtures/parks';
+import { MINUTE_MS } from '../domain/duration';
 import { createParkSelectionStore } from './parkSelectionStore';
 import { RecordStore } from './RecordStore';
 
@@ -15,7 +16,7 @@ it.each([
   const services = createTestServices();
   const store = createParkSelectionStore({ records: new RecordStore(services.storage), services });
   store.getState().applyFix({ ...PRECISE, ...CINDERELLA_CASTLE });
-  services.clock.advanceBy(elapsedMinutes * 60_000);
+  services.clock.advanceBy(elapsedMinutes * MINUTE_MS);
 
   store.getState().applyFix(fix);
 

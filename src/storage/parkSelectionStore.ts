@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand';
 import { createStore } from 'zustand';
+import { MINUTE_MS } from '../domain/duration';
 import type { LocationFix } from '../domain/locationFix';
 import type { ParkId } from '../domain/parks';
 import { findParkAt, PARK_IDS } from '../domain/parks';
@@ -11,7 +12,7 @@ import type { RecordStore } from './RecordStore';
 /** A park is about 1 km across, and two of them share a border. */
 const MAX_USABLE_ACCURACY_M = 300;
 /** Long enough for an indoor queue without a fix. */
-const MAX_DETECTION_AGE_MS = 90 * 60_000;
+const MAX_DETECTION_AGE_MS = 90 * MINUTE_MS;
 
 const parkChoiceSchema = z.object({
   isFollowingLocation: z.boolean(),

@@ -1,11 +1,10 @@
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { FakeStorage } from '../../dev/fakes/FakeStorage';
 import { FakePassStore } from '../../test/FakePassStore';
+import { DAY_MS } from '../domain/duration';
 import { deriveEntitlement } from '../domain/entitlement';
 import { createPurchaseStore } from './purchaseStore';
 import { RecordStore } from './RecordStore';
-
-const DAY = 86_400_000;
 
 function createPhone() {
   const clock = new FakeClock(new Date(0));
@@ -34,7 +33,7 @@ test('a purchase survives a restart without the store', async () => {
 
   expect((await launchApp()).getEntitlement()).toMatchObject({
     state: 'active',
-    expiresAt: 30 * DAY,
+    expiresAt: 30 * DAY_MS,
   });
 });
 
@@ -92,7 +91,7 @@ test('a purchase approved while the app was closed starts at its approval', asyn
   passStore.advanceClock(2);
   passStore.approvePendingPurchases();
 
-  expect((await launchApp()).getEntitlement()).toMatchObject({ expiresAt: 32 * DAY });
+  expect((await launchApp()).getEntitlement()).toMatchObject({ expiresAt: 32 * DAY_MS });
 });
 
 test('an approval request that the store cannot list survives a restart', async () => {
@@ -124,7 +123,7 @@ test('a refund of day 0 leaves the pass of day 20 to expire on day 50', async ()
 
   await app.synchronize();
 
-  expect(app.getEntitlement()).toMatchObject({ expiresAt: 50 * DAY });
+  expect(app.getEntitlement()).toMatchObject({ expiresAt: 50 * DAY_MS });
 });
 
 test('a second restore changes nothing', async () => {
@@ -139,7 +138,7 @@ test('a second restore changes nothing', async () => {
   await app.restore();
 
   expect(storage.entries).toEqual(entriesAfterFirstRestore);
-  expect(app.getEntitlement()).toMatchObject({ expiresAt: 60 * DAY });
+  expect(app.getEntitlement()).toMatchObject({ expiresAt: 60 * DAY_MS });
 });
 
 test('a clock that was wrong for a while does not destroy the pass', async () => {

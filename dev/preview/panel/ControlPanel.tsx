@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
+import { DAY_MS, HOUR_MS } from '../../../src/domain/duration';
 import type { PreviewServices } from '../previewServices';
 import { LocationControls } from './LocationControls';
 import { PanelSelect } from './PanelSelect';
 import { StoreControls } from './StoreControls';
-
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 
 const CLOCK_OFFSETS_MS = {
   Now: 0,

@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PartyEligibility } from '../../domain/rideEligibility';
+import { describeTooShortAges } from './describeTooShortAges';
 import { IconCaption } from './IconCaption';
 
 export interface EligibilityCaptionProps {
@@ -20,8 +21,7 @@ export function EligibilityCaption({ eligibility }: EligibilityCaptionProps): Re
       return <IconCaption icon={Users} tone="primary" label={label} />;
     }
     case 'tooShort': {
-      const ages = eligibility.ages.join(t('parks.listSeparator'));
-      const label = t('waits.eligibility.notFor', { count: eligibility.ages.length, ages });
+      const label = describeTooShortAges(eligibility.ages, t);
       return <IconCaption icon={UserX} tone="warning" label={label} />;
     }
     case 'unknown':

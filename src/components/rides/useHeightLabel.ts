@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { convertLimitToCm } from '../../domain/rideEligibility';
+import { convertLimitToCm } from '../../domain/height';
 import { useSetting } from '../../hooks/useSettings';
 
 /** Returns a function that words a minimum height in the user's unit, or in `both` units. */

@@ -3,6 +3,7 @@ import { PixelRatio, Platform, View } from 'react-native';
 import { Circle, Marker, Polygon, Polyline, type LatLng } from 'react-native-maps';
 
 import type { Coordinates, Ring } from '../../domain/geometry';
+import { closeRing } from '../../domain/geometry';
 import type { MapCircle, MapMarker, MapPolygon } from './map';
 
 const STROKE_WIDTH = 2;
@@ -13,7 +14,7 @@ export function toLatLng({ lat, lng }: Coordinates): LatLng {
 }
 
 function toClosedPath(ring: Ring): LatLng[] {
-  return [...ring, ...ring.slice(0, 1)].map(([lat, lng]) => toLatLng({ lat, lng }));
+  return closeRing(ring).map(([lat, lng]) => toLatLng({ lat, lng }));
 }
 
 /** The Maps SDK measures a dash pattern in metres on iOS and in pixels on Android. */

@@ -1,17 +1,22 @@
 import { FakeClock } from '../../../dev/fakes/FakeClock';
+import { DAY_MS } from '../../domain/duration';
 import { createAppStorePassStore } from './appStorePassStore';
 import { createPlayPassStore } from './playPassStore';
 import type { NativePurchase, NativePurchaseResult, Spec } from './specs/NativePassBilling';
 
-const DAY = 86_400_000;
-
 function createClock(day: number) {
-  return new FakeClock(new Date(day * DAY));
+  return new FakeClock(new Date(day * DAY_MS));
 }
 
 function createPurchase(productId: string, day: number, status = 'purchased'): NativePurchase {
   const transactionId = `${productId}-day-${day}`;
-  const purchase = { transactionId, productId, purchasedAt: day * DAY, status, isFinished: true };
+  const purchase = {
+    transactionId,
+    productId,
+    purchasedAt: day * DAY_MS,
+    status,
+    isFinished: true,
+  };
   return purchase as NativePurchase;
 }
 

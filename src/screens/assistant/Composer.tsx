@@ -8,7 +8,8 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useSessionResource } from '../../context/SessionContext';
-import { countCharacters, MAX_QUESTION_LENGTH } from '../../domain/conversation';
+import { MAX_QUESTION_LENGTH } from '../../domain/conversation';
+import { countCharacters } from '../../domain/textLength';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { useFormatters } from '../../i18n/useFormatters';
 import { MIN_TOUCH_TARGET, radii, shadows, spacing } from '../../theme/tokens';
@@ -52,7 +53,7 @@ export function Composer(): ReactNode {
   }
 
   function submitDraft(): void {
-    const length = countCharacters(store.getState().draft.trim());
+    const length = countCharacters(store.getState().draft);
     if (length > MAX_QUESTION_LENGTH) {
       setRefusedLength(length);
     } else if (length > 0) {

@@ -13,7 +13,7 @@ import { TextField } from '../../components/TextField';
 import { useToast } from '../../components/toast/useToast';
 import { useApis } from '../../context/SessionContext';
 import type { Answer } from '../../domain/conversation';
-import { countCharacters } from '../../domain/conversation';
+import { countCharacters } from '../../domain/textLength';
 import { useApiErrorMessage } from '../../hooks/useApiErrorMessage';
 import { useSetting } from '../../hooks/useSettings';
 import { useConversationState } from './useAssistant';

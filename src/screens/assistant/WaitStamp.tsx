@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconCaption } from '../../components/rides/IconCaption';
 import { getParkDate } from '../../domain/parks';
-import { useToday } from '../../hooks/useTrip';
+import { useToday } from '../../hooks/useToday';
 import { useFormatters } from '../../i18n/useFormatters';
 
 /** "as of 14:05" in park time. An answer from an earlier day also names its date. */

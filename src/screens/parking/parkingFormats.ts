@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
+import { HOURS_PER_DAY, MINUTE_MS, MINUTES_PER_HOUR } from '../../domain/duration';
 import type { Formatters } from '../../i18n/formatters';
 
 const METERS_PER_FOOT = 0.3048;
 const METERS_PER_MILE = 1609.344;
-const MINUTES_PER_HOUR = 60;
-const HOURS_PER_DAY = 24;
 
 const METRIC_UNITS = { small: 'm', smallM: 1, large: 'km', largeM: 1000 };
 const US_UNITS = { small: 'ft', smallM: METERS_PER_FOOT, large: 'mi', largeM: METERS_PER_MILE };
@@ -29,7 +28,7 @@ export function formatDistance(
 
 /** Formats the time since `parkedAt` in its two largest units. */
 export function formatElapsedTime(parkedAt: string, now: Date, t: TFunction): string {
-  const totalMinutes = Math.floor((now.getTime() - Date.parse(parkedAt)) / 60_000);
+  const totalMinutes = Math.floor((now.getTime() - Date.parse(parkedAt)) / MINUTE_MS);
   const totalHours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   if (totalHours >= HOURS_PER_DAY) {
     const days = Math.floor(totalHours / HOURS_PER_DAY);

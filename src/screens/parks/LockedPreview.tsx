@@ -9,6 +9,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { Title } from '../../components/Title';
 import { usePassProduct } from '../../hooks/usePassProduct';
+import { joinCaption } from '../../i18n/joinCaption';
 import type { ParksSegment } from '../../navigation/routes/parksRoutes';
 import { radii, spacing } from '../../theme/tokens';
 import { createUseStyles } from '../../theme/useTheme';
@@ -59,7 +60,7 @@ export function LockedPreview({ segment }: { segment: ParksSegment }): ReactNode
         <Button
           variant="onBrand"
           isSmall={isCompact}
-          label={[t('parks.locked.seePass'), price].filter(Boolean).join(' · ')}
+          label={joinCaption(t('parks.locked.seePass'), price)}
           style={styles.button}
           onPress={() => navigation.navigate('Pass')}
         />

@@ -4,6 +4,7 @@ import { createTestServices, TEST_NOW } from '../../../test/createTestServices';
 import { CINDERELLA_CASTLE, SPACESHIP_EARTH } from '../../../test/fixtures/parks';
 import { createPassEntry } from '../../../test/fixtures/purchases';
 import { pressButton, pressByRole, renderApp, restartApp } from '../../../test/renderApp';
+import { DAY_MS } from '../../domain/duration';
 
 let services: TestServices;
 
@@ -132,7 +133,7 @@ describe('without a pass', () => {
     await pressByRole('tab', 'Waits');
     await screen.findByText('Live');
 
-    act(() => services.clock.advanceBy(31 * 86_400_000));
+    act(() => services.clock.advanceBy(31 * DAY_MS));
 
     expect(await screen.findByText('Example waits')).toBeOnTheScreen();
     expect(services.apis.waits.subscriptions.size).toBe(0);

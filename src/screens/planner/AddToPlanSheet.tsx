@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useToast } from '../../components/toast/useToast';
 import { useServices } from '../../context/SessionContext';
 import type { ParkId } from '../../domain/parks';
+import { truncateText } from '../../domain/textLength';
 import type { TripDay } from '../../domain/trip';
 import {
   addDay,
@@ -20,7 +21,8 @@ import {
   saveItem,
   updateDay,
 } from '../../domain/trip';
-import { useToday, useTripState } from '../../hooks/useTrip';
+import { useToday } from '../../hooks/useToday';
+import { useTripState } from '../../hooks/useTrip';
 import { useParkName } from '../../i18n/useParkName';
 import { useCatalogEntries } from './useCatalogEntries';
 import { usePlannerFormatters } from './usePlannerFormatters';
@@ -81,7 +83,7 @@ function DayChooser({ attraction, parkId, onClose }: DayChooserProps): ReactNode
 
   function addItem(): void {
     const day: TripDay = existingDay ?? { id: createId(), date, parkId, items: [] };
-    const title = attraction.name.slice(0, MAX_TITLE_LENGTH);
+    const title = truncateText(attraction.name, MAX_TITLE_LENGTH);
     const item = createPlanItem({
       id: itemId,
       kind: entry?.kind ?? 'ride',

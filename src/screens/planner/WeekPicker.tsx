@@ -9,12 +9,14 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { addDays } from '../../domain/calendarDate';
 import type { TripDay } from '../../domain/trip';
-import { useToday, useTripState } from '../../hooks/useTrip';
+import { useToday } from '../../hooks/useToday';
+import { useTripState } from '../../hooks/useTrip';
+import { joinCaption } from '../../i18n/joinCaption';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useParkName } from '../../i18n/useParkName';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../theme/tokens';
 import { createUseStyles, useTheme } from '../../theme/useTheme';
-import { joinCaption, usePlannerFormatters } from './usePlannerFormatters';
+import { usePlannerFormatters } from './usePlannerFormatters';
 
 const DAYS_PER_WEEK = 7;
 const MIDDLE_INDEX = 3;

@@ -6,6 +6,7 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ATTRACTION_ICONS } from '../../components/rides/attractionIcons';
+import { describeTooShortAges } from '../../components/rides/describeTooShortAges';
 import type { Attraction, Restaurant } from '../../domain/attractions';
 import type { ParkId } from '../../domain/parks';
 import { getPartyEligibility } from '../../domain/rideEligibility';
@@ -63,16 +64,13 @@ export function useCatalogEntries(parkId: ParkId): CatalogEntries {
   return useMemo(() => {
     function convertAttraction(attraction: Attraction): CatalogEntry {
       const eligibility = getPartyEligibility(attraction, party);
-      const ages = eligibility?.status === 'tooShort' ? eligibility.ages : [];
-      const ageList = ages.join(t('parks.listSeparator'));
+
       return {
         ...attraction,
         kind: ITEM_KINDS_BY_ATTRACTION_KIND[attraction.kind],
         icon: ATTRACTION_ICONS[attraction.category],
         warning:
-          ages.length > 0
-            ? t('waits.eligibility.notFor', { count: ages.length, ages: ageList })
-            : null,
+          eligibility?.status === 'tooShort' ? describeTooShortAges(eligibility.ages, t) : null,
       };
     }
 

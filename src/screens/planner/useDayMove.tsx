@@ -7,9 +7,9 @@ import { useSessionResource } from '../../context/SessionContext';
 import type { DayAssignment, Trip } from '../../domain/trip';
 import { assignDates, listMovedFixedDays } from '../../domain/trip';
 import { useTripState } from '../../hooks/useTrip';
+import { joinCaption } from '../../i18n/joinCaption';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createTripStore } from '../../storage/tripStore';
-import { joinCaption } from './usePlannerFormatters';
 
 export interface DayMove {
   /** The trip as it would be after the move that awaits confirmation. */

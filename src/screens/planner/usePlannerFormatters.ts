@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MINUTES_PER_HOUR } from '../../domain/duration';
 import type { TripDay } from '../../domain/trip';
+import { joinCaption } from '../../i18n/joinCaption';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useParkName } from '../../i18n/useParkName';
 
@@ -15,11 +17,6 @@ export interface PlannerFormatters {
   formatDayCaption: (day: TripDay) => string;
 }
 
-/** Joins the parts of a caption that are present. */
-export function joinCaption(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function usePlannerFormatters(): PlannerFormatters {
   const { t } = useTranslation();
   const getParkName = useParkName();
@@ -29,8 +26,8 @@ export function usePlannerFormatters(): PlannerFormatters {
       formatCalendarDate(date, { weekday: 'short', day: 'numeric', month: 'short' });
     return {
       formatDuration: totalMinutes => {
-        const hours = Math.floor(totalMinutes / 60);
-        const minutes = totalMinutes % 60;
+        const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+        const minutes = totalMinutes % MINUTES_PER_HOUR;
         if (hours === 0) {
           return t('planner.duration.minutes', { minutes });
         }

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/TextField';
-import { countLabelCharacters, isLabelValid, MAX_LABEL_LENGTH } from '../../domain/scanRecord';
+import { isLabelValid, MAX_LABEL_LENGTH } from '../../domain/scanRecord';
+import { countCharacters } from '../../domain/textLength';
 
 export interface LabelFieldProps {
   title: string;
@@ -22,7 +23,7 @@ export function LabelField({ title, text, onChangeText }: LabelFieldProps): Reac
       defaultValue={initialText}
       placeholder={t('prices.breakdown.labelPlaceholder')}
       returnKeyType="done"
-      suffix={`${countLabelCharacters(text)}/${MAX_LABEL_LENGTH}`}
+      suffix={`${countCharacters(text)}/${MAX_LABEL_LENGTH}`}
       errorMessage={isLabelValid(text) ? null : t('prices.labelTooLong', { max: MAX_LABEL_LENGTH })}
       onChangeText={onChangeText}
     />

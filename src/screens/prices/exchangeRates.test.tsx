@@ -3,8 +3,7 @@ import { createTestServices, TEST_NOW } from '../../../test/createTestServices';
 import { createRateEntry } from '../../../test/fixtures/scanRecords';
 import { pressButton, renderApp, restartApp } from '../../../test/renderApp';
 import { findRow, openBreakdown, pressKeys, takePhoto } from '../../../test/support/priceActions';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../../domain/duration';
 
 function createAgedRateEntry(ageMinutes) {
   return createRateEntry('BRL', 4, new Date(TEST_NOW.getTime() - ageMinutes * MINUTE_MS));

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { getStartOfDay } from '../../domain/calendarDate';
+import { DAY_MS } from '../../domain/duration';
 import { useNow } from '../../hooks/useNow';
 import { useFormatters } from '../../i18n/useFormatters';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface RecentTimes {
   /** "Today", "Yesterday", or "Sunday, March 14" */
@@ -12,7 +12,6 @@ export interface RecentTimes {
 }
 
 function countDaysBetween(earlier: Date, later: Date): number {
-  const getStartOfDay = (time: Date): number => new Date(time).setHours(0, 0, 0, 0);
   // Rounding absorbs the 23- and 25-hour days of daylight saving time.
   return Math.round((getStartOfDay(later) - getStartOfDay(earlier)) / DAY_MS);
 }

@@ -21,6 +21,7 @@ import { useExchangeRate } from '../../hooks/useExchangeRate';
 import { useFeeRules } from '../../hooks/useFeeRules';
 import { useNumberInputMessage } from '../../hooks/useNumberInputMessage';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import { joinCaption } from '../../i18n/joinCaption';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useRegionNames } from '../../i18n/useRegionNames';
 import { spacing } from '../../theme/tokens';
@@ -82,7 +83,7 @@ function CardFeeForm({ onSaved }: { onSaved: () => void }): ReactNode {
           aria-checked={!isOwnFee}
           leading={<RadioMark isChecked={!isOwnFee} />}
           title={t('settings.fee.default')}
-          subtitle={[getCountryName(homeCountry), defaultFee.name].filter(Boolean).join(' · ')}
+          subtitle={joinCaption(getCountryName(homeCountry), defaultFee.name)}
           trailing={<Amount>{formatPercent(defaultFee.pct)}</Amount>}
           onPress={() => setIsOwnFee(false)}
         />

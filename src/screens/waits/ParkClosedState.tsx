@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { ParkId } from '../../domain/parks';
 import { getParkDate } from '../../domain/parks';
-import { useToday } from '../../hooks/useTrip';
+import { useToday } from '../../hooks/useToday';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useParkName } from '../../i18n/useParkName';
 import { useParksActions } from '../parks/ParksActions';

@@ -9,6 +9,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useAttractions } from '../../hooks/useAttractions';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { joinCaption } from '../../i18n/joinCaption';
 import { useAvailability, useQuestionActions } from '../assistant/useAssistant';
 import type { RideReference } from '../parks/ParksActions';
 import { useParksActions } from '../parks/ParksActions';
@@ -73,7 +74,7 @@ function RideDetails({ ride, isOpen, onClose }: RideDetailsProps): ReactNode {
         isOpen={isOpen}
         onClose={onClose}
         title={name}
-        overline={[attraction?.land, category].filter(Boolean).join(' · ')}
+        overline={joinCaption(attraction?.land, category)}
         footer={
           <ButtonRow>
             <Button

@@ -10,7 +10,11 @@ import { WaitBadge } from '../../components/rides/WaitBadge';
 import { Text } from '../../components/Text';
 import type { Attraction } from '../../domain/attractions';
 import type { HeightLimits, PartyMember } from '../../domain/rideEligibility';
-import { getPartyEligibility, UNKNOWN_HEIGHT_LIMITS } from '../../domain/rideEligibility';
+import {
+  getPartyEligibility,
+  isHeightRelevant,
+  UNKNOWN_HEIGHT_LIMITS,
+} from '../../domain/rideEligibility';
 import type { WaitStatus } from '../../domain/waits';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme/tokens';
@@ -61,7 +65,7 @@ function Facts({
     const time = formatParkTime(new Date(nextShowTime));
     return <IconCaption icon={Clock} label={t('waits.nextShow', { time })} />;
   }
-  if (attraction && attraction.kind !== 'ride' && !attraction.minHeightInches) {
+  if (attraction && !isHeightRelevant(attraction)) {
     return <Caption text={t(`waits.categories.${attraction.category}`)} />;
   }
   return (

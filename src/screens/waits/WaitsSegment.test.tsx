@@ -6,6 +6,7 @@ import { createTestServices } from '../../../test/createTestServices';
 import { FAMILY } from '../../../test/fixtures/parks';
 import { pressButton, pressByRole } from '../../../test/renderApp';
 import { openWaits } from '../../../test/support/parks';
+import { MINUTE_MS } from '../../domain/duration';
 import * as rowContent from './WaitRowContent';
 
 const RIDE_NAME = /^(Mad Tea Party|The Barnstormer|Haunted Mansion|Space Mountain|Big Thunder.*)$/;
@@ -153,7 +154,7 @@ describe('updates', () => {
     const { clock } = await openWaits();
     await findRow('Mad Tea Party');
 
-    act(() => clock.advanceBy(15 * 60_000 + 1));
+    act(() => clock.advanceBy(15 * MINUTE_MS + 1));
 
     expect(screen.getByRole('heading', { name: 'No live waits right now' })).toBeOnTheScreen();
   });

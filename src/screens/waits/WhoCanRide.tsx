@@ -15,9 +15,14 @@ import { IconCaption } from '../../components/rides/IconCaption';
 import { useHeightLabel } from '../../components/rides/useHeightLabel';
 import { Text } from '../../components/Text';
 import type { Attraction } from '../../domain/attractions';
-import { ADULT_AGE, convertHeight } from '../../domain/party';
+import { convertHeight } from '../../domain/height';
+import { ADULT_AGE } from '../../domain/party';
 import type { Eligibility, PartyMember } from '../../domain/rideEligibility';
-import { getEligibility, UNKNOWN_HEIGHT_LIMITS } from '../../domain/rideEligibility';
+import {
+  getEligibility,
+  isHeightRelevant,
+  UNKNOWN_HEIGHT_LIMITS,
+} from '../../domain/rideEligibility';
 import { useParty } from '../../hooks/useParty';
 import { useSetting } from '../../hooks/useSettings';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -61,7 +66,7 @@ export function WhoCanRide({ attraction, onEditParty }: WhoCanRideProps): ReactN
     note ? <IconCaption key={note} icon={Info} label={note} /> : null,
   );
 
-  if (attraction && attraction.kind !== 'ride' && !attraction.minHeightInches) {
+  if (attraction && !isHeightRelevant(attraction)) {
     return noteLines;
   }
   return (

@@ -3,13 +3,14 @@ import path from 'node:path';
 import type { Page } from 'playwright-core';
 import type { FakePosition } from '../../../dev/fakes/FakeLocation';
 import { SAMPLE_POSITIONS } from '../../../dev/fakes/samplePositions';
+import { MINUTE_MS } from '../../../src/domain/duration';
 import type { ParkedSpot } from '../../../src/domain/parkedSpot';
 import { createSpotEntry } from '../../fixtures/parkedSpot';
 import type { Scene, SceneContext } from '../scene';
 
 const { highZone, elevatedZone, unflagged } = SAMPLE_POSITIONS;
 const PHOTO_PATH = path.join(__dirname, '../../fixtures/parkingPhoto.svg');
-const PARKED_DURATION_MS = 134 * 60_000;
+const PARKED_DURATION_MS = 134 * MINUTE_MS;
 
 interface ParkingScene extends Pick<Scene, 'name' | 'open'> {
   position?: FakePosition | null;

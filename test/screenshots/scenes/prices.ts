@@ -1,14 +1,18 @@
 import type { Page } from 'playwright-core';
+import { HOUR_MS } from '../../../src/domain/duration';
 import type { ScanRecord } from '../../../src/domain/scanRecord';
 import { buildScanRecord } from '../../../src/domain/scanRecord';
 import { createRateEntry, createScanEntries, createScanRecord } from '../../fixtures/scanRecords';
 import type { Scene, SceneContext } from '../scene';
 
-const HOUR_MS = 60 * 60 * 1000;
-
 const getTimeBefore = (hours: number) => new Date(Date.now() - hours * HOUR_MS);
 
-function createScan(label: string, tagPriceUsd: number, ageHours: number, rest: Partial<ScanRecord> = {}) {
+function createScan(
+  label: string,
+  tagPriceUsd: number,
+  ageHours: number,
+  rest: Partial<ScanRecord> = {},
+) {
   const createdAt = getTimeBefore(ageHours).toISOString();
   return buildScanRecord(createScanRecord({ id: label, label, tagPriceUsd, createdAt, ...rest }));
 }
@@ -71,7 +75,8 @@ async function openEditor(context: SceneContext) {
   await context.press('button', 'Wireless earbuds');
 }
 
-const waitForHeading = ({ page }: SceneContext, name: string) => page.getByRole('heading', { name }).waitFor();
+const waitForHeading = ({ page }: SceneContext, name: string) =>
+  page.getByRole('heading', { name }).waitFor();
 
 export const scenes: Scene[] = [
   { name: 'viewfinder', entries, open: openPrices },
@@ -114,14 +119,27 @@ export const scenes: Scene[] = [
       await pressDigits(context.page, '20');
     },
   },
-  { name: 'camera-denied', entries, arrangeServices: services => services.permissions.setStatus('camera', 'denied'), open: openPrices },
-  { name: 'camera-undetermined', arrangeServices: services => services.permissions.setStatus('camera', 'undetermined'), open: openPrices },
+  {
+    name: 'camera-denied',
+    entries,
+    arrangeServices: services => services.permissions.setStatus('camera', 'denied'),
+    open: openPrices,
+  },
+  {
+    name: 'camera-undetermined',
+    arrangeServices: services => services.permissions.setStatus('camera', 'undetermined'),
+    open: openPrices,
+  },
   { name: 'entry', entries, open: context => typePrice(context, '20') },
   { name: 'entry-sample-rate', open: context => typePrice(context, '99999') },
   { name: 'entry-out-of-range', entries, open: context => typePrice(context, '120000') },
   { name: 'manual-rate', arrangeServices: goOffline, open: context => typePrice(context, '5') },
   { name: 'breakdown', entries, open: context => openBreakdown(context, '20') },
-  { name: 'breakdown-usd', settings: { homeCountry: 'US', currency: 'USD' }, open: context => openBreakdown(context, '20') },
+  {
+    name: 'breakdown-usd',
+    settings: { homeCountry: 'US', currency: 'USD' },
+    open: context => openBreakdown(context, '20'),
+  },
   { name: 'discount-editor', entries, open: chooseExtraDiscount },
   {
     name: 'discounts',

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/TextField';
-import { getNoteLength, MAX_NOTE_LENGTH, truncateNote } from '../../../domain/parkedSpot';
+import { MAX_NOTE_LENGTH } from '../../../domain/parkedSpot';
+import { countCharacters, truncateText } from '../../../domain/textLength';
 import { useParkedSpot } from '../hooks/useParkedSpot';
 
 const MIN_COUNTER_LENGTH = 100;
@@ -17,13 +18,13 @@ export interface NoteDraft {
 /** Tracks the typed note. Each edit is saved, so leaving by any route keeps it. */
 export function useNoteDraft(): NoteDraft {
   const { spot, updateSpot } = useParkedSpot();
-  const [length, setLength] = useState(getNoteLength(spot?.note ?? ''));
+  const [length, setLength] = useState(countCharacters(spot?.note ?? ''));
   return {
     length,
     isTooLong: length > MAX_NOTE_LENGTH,
     setText: text => {
-      setLength(getNoteLength(text));
-      void updateSpot({ note: truncateNote(text) });
+      setLength(countCharacters(text));
+      void updateSpot({ note: truncateText(text, MAX_NOTE_LENGTH) });
     },
   };
 }

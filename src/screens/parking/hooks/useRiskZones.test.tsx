@@ -5,8 +5,8 @@ import { createTestServices } from '../../../../test/createTestServices';
 import { pressButton, restartApp } from '../../../../test/renderApp';
 import { renderParking } from '../../../../test/support/renderParking';
 import { ApiError } from '../../../api/ApiError';
+import { DAY_MS } from '../../../domain/duration';
 
-const DAY_MS = 24 * 60 * 60_000;
 const HIGH_RISK_TITLE = 'You’re in a high-risk area';
 
 /** Launches with a server list that flags a place the bundled list does not. */

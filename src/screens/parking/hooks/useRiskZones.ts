@@ -2,6 +2,7 @@ import { ApiError } from '../../../api/ApiError';
 import type { ZonesApi } from '../../../api/zonesApi';
 import { riskZonesSchema } from '../../../api/zonesApi';
 import { useApis, useSessionResource } from '../../../context/SessionContext';
+import { HOUR_MS } from '../../../domain/duration';
 import type { Coordinates } from '../../../domain/geometry';
 import type { RiskZone, ZoneCheck } from '../../../domain/riskZones';
 import { createZoneChecker } from '../../../domain/riskZones';
@@ -9,7 +10,7 @@ import bundledZones from '../../../generated/zones.json';
 import { useCachedResponse } from '../../../hooks/useCachedResponse';
 import { createCacheRecordType } from '../../../storage/cacheRecord';
 
-const MAX_AGE_MS = 60 * 60_000;
+const MAX_AGE_MS = HOUR_MS;
 
 const zonesRecordType = createCacheRecordType<RiskZone[]>('riskZones', riskZonesSchema);
 

@@ -1,5 +1,5 @@
 import type { Coordinates, Ring } from '../../../domain/geometry';
-import { getBounds, getDistanceMeters } from '../../../domain/geometry';
+import { getBounds, getDistanceMeters, toRadians } from '../../../domain/geometry';
 import type { MapCamera } from '../../../platform/map/map';
 
 /** From the outlets on Vineland Avenue to the Mall at Millenia. */
@@ -21,7 +21,7 @@ function isInOrlandoArea(point: Coordinates): boolean {
 }
 
 export function getMetersPerPoint({ center, zoom }: MapCamera): number {
-  return (EQUATOR_METERS_PER_POINT_AT_ZOOM_0 * Math.cos((center.lat * Math.PI) / 180)) / 2 ** zoom;
+  return (EQUATOR_METERS_PER_POINT_AT_ZOOM_0 * Math.cos(toRadians(center.lat))) / 2 ** zoom;
 }
 
 /** Returns a camera at which `spanM` metres take `size` points, or `maxZoom` if that is lower. */

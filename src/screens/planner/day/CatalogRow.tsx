@@ -11,9 +11,9 @@ import { useToast } from '../../../components/toast/useToast';
 import { useServices } from '../../../context/SessionContext';
 import type { PlanItem, TripDay } from '../../../domain/trip';
 import { createPlanItem, MAX_ITEM_COUNT, saveItem } from '../../../domain/trip';
+import { joinCaption } from '../../../i18n/joinCaption';
 import { spacing } from '../../../theme/tokens';
 import type { CatalogEntry } from '../useCatalogEntries';
-import { joinCaption } from '../usePlannerFormatters';
 import { useUpdateDay } from './useUpdateDay';
 
 export interface CatalogRowProps {

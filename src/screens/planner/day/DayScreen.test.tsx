@@ -3,7 +3,7 @@ import { createTestServices } from '../../../../test/createTestServices';
 import { createCatalogItem, createDay, createItem } from '../../../../test/fixtures/trips';
 import { pressButton, pressByRole } from '../../../../test/renderApp';
 import { listRowNames, moveRow, openDay } from '../../../../test/support/planner';
-import { DAY_MS } from '../../../domain/entitlement';
+import { DAY_MS } from '../../../domain/duration';
 
 const STOPS = [createCatalogItem('Space Mountain'), createCatalogItem('Haunted Mansion')];
 const TODAY = createDay('2027-03-16', 'magic-kingdom', STOPS);

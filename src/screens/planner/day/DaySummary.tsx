@@ -9,9 +9,10 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import type { TripDay } from '../../../domain/trip';
 import { ITEM_KINDS } from '../../../domain/trip';
+import { joinCaption } from '../../../i18n/joinCaption';
 import { useParkName } from '../../../i18n/useParkName';
 import { spacing } from '../../../theme/tokens';
-import { joinCaption, usePlannerFormatters } from '../usePlannerFormatters';
+import { usePlannerFormatters } from '../usePlannerFormatters';
 
 const ROUNDING_MINUTES = 5;
 

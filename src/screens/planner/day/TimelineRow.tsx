@@ -11,10 +11,10 @@ import { Touchable } from '../../../components/Touchable';
 import { getWaitTone } from '../../../components/rides/WaitBadge';
 import type { ParkId } from '../../../domain/parks';
 import type { PlanItem } from '../../../domain/trip';
+import { joinCaption } from '../../../i18n/joinCaption';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../../theme/tokens';
 import { createUseStyles, useTheme } from '../../../theme/useTheme';
-import { joinCaption } from '../usePlannerFormatters';
 
 const NODE_SIZE = 36;
 

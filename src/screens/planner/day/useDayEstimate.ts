@@ -2,11 +2,12 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { DayEstimate, DayPlanRequest, StopEstimate } from '../../../api/plannerApi';
 import { useApis } from '../../../context/SessionContext';
+import { MINUTE_MS } from '../../../domain/duration';
 import type { TripDay } from '../../../domain/trip';
 import { listRemainingItems } from '../../../domain/trip';
 import { useIsOnline } from '../../../hooks/useDeviceState';
 
-const TODAY_REFRESH_INTERVAL_MS = 2 * 60_000;
+const TODAY_REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
 
 /** Describes the stops that remain. Titles stay on the phone. */
 export function createDayPlanRequest(day: TripDay): DayPlanRequest {

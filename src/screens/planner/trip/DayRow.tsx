@@ -8,13 +8,14 @@ import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { TripDay } from '../../../domain/trip';
+import { joinCaption } from '../../../i18n/joinCaption';
 import { useParkName } from '../../../i18n/useParkName';
 import type { PlannerParamList } from '../../../navigation/routes/plannerRoutes';
 import { spacing } from '../../../theme/tokens';
 import { DayLabel } from '../DayLabel';
 import type { DragHandleProps } from '../SortableList';
 import { DragHandle, DragHighlight } from '../SortableList';
-import { joinCaption, usePlannerFormatters } from '../usePlannerFormatters';
+import { usePlannerFormatters } from '../usePlannerFormatters';
 
 export interface DayRowProps extends Omit<DragHandleProps, 'name'> {
   day: TripDay;

@@ -15,6 +15,7 @@ import { TAG_CURRENCY } from '../../../domain/pricing';
 import type { ScanRecord } from '../../../domain/scanRecord';
 import { buildScanRecord, isLabelValid } from '../../../domain/scanRecord';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { joinCaption } from '../../../i18n/joinCaption';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { radii } from '../../../theme/tokens';
 import { LabelField } from '../LabelField';
@@ -153,7 +154,7 @@ function EditScanForm({ scan, draft, onChange, onDone }: EditScanFormProps): Rea
       />
       <ResultCard
         title={t('prices.youPay')}
-        caption={terms.filter(Boolean).join(' · ')}
+        caption={joinCaption(...terms)}
         amount={editedScan ? formatMoney(editedScan.finalHome, scan.currency) : '–'}
       />
       <ButtonRow>

@@ -14,6 +14,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useBottomInsets } from '../../../hooks/useBottomInsets';
 import type { CameraController } from '../../../hooks/useCamera';
 import { useSetting } from '../../../hooks/useSettings';
+import { joinCaption } from '../../../i18n/joinCaption';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { darkColors } from '../../../theme/colors';
 import { createTheme } from '../../../theme/theme';
@@ -116,7 +117,7 @@ function TermsSummary({ conversion }: Pick<ViewfinderProps, 'conversion'>): Reac
   return (
     <View style={styles.terms}>
       <Text isCentered variant="bodySmall" color="textSecondary">
-        {parts.filter(Boolean).join(' · ')}
+        {joinCaption(...parts)}
       </Text>
       {rate?.isSample && (
         <View>

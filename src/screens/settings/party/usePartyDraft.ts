@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useServices } from '../../../context/SessionContext';
-import type { HeightUnit } from '../../../domain/party';
-import { ADULT_AGE, convertHeight, parseAge, parseHeight } from '../../../domain/party';
+import type { HeightUnit } from '../../../domain/height';
+import { convertHeight, parseHeight } from '../../../domain/height';
+import { ADULT_AGE, parseAge } from '../../../domain/party';
 import { useSetting, useUpdateSettings } from '../../../hooks/useSettings';
 import { useFormatters } from '../../../i18n/useFormatters';
 
