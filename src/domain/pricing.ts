@@ -6,6 +6,9 @@ export const SALES_TAX_PCT = 6.5;
 /** The currency of every price tag, and the base of every exchange rate. */
 export const TAG_CURRENCY = 'USD';
 
+/** The tag price of the examples in onboarding and Settings. */
+export const EXAMPLE_PRICE_USD = 20;
+
 // Listed here because the digits that Intl reports vary with the phone's ICU version.
 const ZERO_DECIMAL_CURRENCIES = new Set(
   'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' '),

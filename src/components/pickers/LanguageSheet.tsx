@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Language } from '../../domain/languages';
 import { LANGUAGE_ENDONYMS, LANGUAGES } from '../../domain/languages';
 import { useRegionNames } from '../../i18n/useRegionNames';
-import { Divider } from '../Divider';
+import { DividedList } from '../DividedList';
 import { SelectionRow } from '../SelectionRow';
 import { Sheet } from '../sheet/Sheet';
 import type { PickerSheetProps } from './pickerSheetProps';
@@ -25,10 +24,10 @@ export function LanguageSheet({
       caption={t('common.pickers.languageCaption')}
       onClose={onClose}>
       <View role="radiogroup">
-        {LANGUAGES.map((language, index) => (
-          <Fragment key={language}>
-            {index > 0 && <Divider />}
+        <DividedList>
+          {LANGUAGES.map(language => (
             <SelectionRow
+              key={language}
               role="radio"
               title={LANGUAGE_ENDONYMS[language]}
               value={language === value ? undefined : getLanguageName(language)}
@@ -38,8 +37,8 @@ export function LanguageSheet({
                 onClose();
               }}
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedList>
       </View>
     </Sheet>
   );

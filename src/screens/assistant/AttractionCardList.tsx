@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from '../../components/Divider';
+import { DividedList } from '../../components/DividedList';
 import { IconTile } from '../../components/IconTile';
 import { ATTRACTION_ICONS } from '../../components/rides/attractionIcons';
 import { useHeightLabel } from '../../components/rides/useHeightLabel';
@@ -25,18 +24,17 @@ export function AttractionCardList({ cards, onOpen }: AttractionCardListProps): 
   }
   return (
     <View>
-      {cards.map((card, index) => (
-        <Fragment key={card.attractionId}>
-          {index > 0 && <Divider />}
-          {onOpen ? (
-            <Touchable onPress={() => onOpen(card)}>
+      <DividedList>
+        {cards.map(card =>
+          onOpen ? (
+            <Touchable key={card.attractionId} onPress={() => onOpen(card)}>
               <CardRow card={card} />
             </Touchable>
           ) : (
-            <CardRow card={card} />
-          )}
-        </Fragment>
-      ))}
+            <CardRow key={card.attractionId} card={card} />
+          ),
+        )}
+      </DividedList>
     </View>
   );
 }

@@ -6,8 +6,8 @@ import { IconTile } from '../../components/IconTile';
 import { SelectionRow } from '../../components/SelectionRow';
 import { TextField } from '../../components/TextField';
 import type { Surcharge } from '../../domain/feeRules';
-import { FEE_RULE, parseNumberInput } from '../../domain/numberInput';
-import { useNumberInputMessage } from '../../hooks/useNumberInputMessage';
+import { FEE_RULE } from '../../domain/numberInput';
+import { useParsedNumber } from '../../hooks/useParsedNumber';
 import { useSurchargeLabel } from '../../hooks/useSurchargeLabel';
 import { spacing } from '../../theme/tokens';
 
@@ -21,8 +21,7 @@ export interface CardFeeRowProps {
 export function CardFeeRow({ defaultSurcharge, feeText, onChange }: CardFeeRowProps): ReactNode {
   const { t } = useTranslation();
   const getSurchargeLabel = useSurchargeLabel();
-  const getInputMessage = useNumberInputMessage();
-  const fee = feeText ? parseNumberInput(feeText, FEE_RULE) : null;
+  const { errorMessage } = useParsedNumber(feeText ?? '', FEE_RULE);
   return (
     <>
       <SelectionRow
@@ -45,7 +44,7 @@ export function CardFeeRow({ defaultSurcharge, feeText, onChange }: CardFeeRowPr
           label={t('common.fee.name')}
           placeholder={t('common.fee.name')}
           suffix="%"
-          errorMessage={fee?.isValid === false ? getInputMessage(fee.error, FEE_RULE) : null}
+          errorMessage={feeText === '' ? null : errorMessage}
           containerStyle={styles.field}
           onChangeText={onChange}
         />

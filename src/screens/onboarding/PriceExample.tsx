@@ -6,14 +6,17 @@ import { Card } from '../../components/Card';
 import { SampleDataBadge } from '../../components/SampleDataBadge';
 import { Text } from '../../components/Text';
 import type { Surcharge } from '../../domain/feeRules';
-import { calculateBreakdown, SALES_TAX_PCT, TAG_CURRENCY } from '../../domain/pricing';
+import {
+  calculateBreakdown,
+  EXAMPLE_PRICE_USD,
+  SALES_TAX_PCT,
+  TAG_CURRENCY,
+} from '../../domain/pricing';
 import { useExchangeRate } from '../../hooks/useExchangeRate';
 import { useSurchargeLabel } from '../../hooks/useSurchargeLabel';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme/tokens';
 import { createUseStyles } from '../../theme/useTheme';
-
-const EXAMPLE_PRICE_USD = 20;
 
 export interface PriceExampleProps {
   currency: string;

@@ -1,10 +1,9 @@
 import type { Surcharge } from '../../domain/feeRules';
-import { resolveSurcharge } from '../../domain/feeRules';
 import type { ConversionTerms } from '../../domain/pricing';
 import type { ExchangeRateState } from '../../hooks/useExchangeRate';
 import { useExchangeRate } from '../../hooks/useExchangeRate';
-import { useFeeRules } from '../../hooks/useFeeRules';
 import { useSetting } from '../../hooks/useSettings';
+import { useSurcharge } from '../../hooks/useSurcharge';
 
 /** Everything that turns a tag price into the user's own price. */
 export interface Conversion extends ExchangeRateState {
@@ -16,11 +15,7 @@ export interface Conversion extends ExchangeRateState {
 
 export function useConversion(): Conversion {
   const currency = useSetting('currency');
-  const surcharge = resolveSurcharge(
-    useFeeRules(),
-    useSetting('homeCountry'),
-    useSetting('surchargePctOverride'),
-  );
+  const surcharge = useSurcharge();
   const { rate, isLoading } = useExchangeRate(currency);
   const terms = rate && { currency, fxRate: rate.value, surchargePct: surcharge.pct };
   return { currency, surcharge, rate, isLoading, terms };

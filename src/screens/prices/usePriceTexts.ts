@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Surcharge } from '../../domain/feeRules';
 import type { PriceInput } from '../../domain/pricing';
 import { calculateBreakdown, SALES_TAX_PCT, TAG_CURRENCY } from '../../domain/pricing';
+import { useSurchargeLabel } from '../../hooks/useSurchargeLabel';
 import { useFormatters } from '../../i18n/useFormatters';
 
 const RATE_FORMAT = { minimumFractionDigits: 2, maximumFractionDigits: 6 };
@@ -24,14 +25,14 @@ export interface PriceTexts {
 export function usePriceTexts(): PriceTexts {
   const { t } = useTranslation();
   const { formatMoney, formatNumber, formatPercent } = useFormatters();
+  const describeSurcharge = useSurchargeLabel();
   return {
     formatTagPrice: amountUsd => formatMoney(amountUsd, TAG_CURRENCY),
     formatFinalPrice: input => formatMoney(calculateBreakdown(input).finalHome, input.currency),
     formatRate: rate => formatNumber(rate, RATE_FORMAT),
     describeRate: (rate, currency) =>
       t('prices.rate.equation', { amount: formatMoney(rate, currency, RATE_FORMAT) }),
-    describeSurcharge: ({ name, pct }) =>
-      `${name ?? t('prices.terms.cardFee')} ${formatPercent(pct)}`,
+    describeSurcharge,
     describeDiscount: (pct, index) =>
       t(index === 0 ? 'prices.discount.first' : 'prices.discount.extra', {
         percent: formatPercent(pct),

@@ -15,11 +15,11 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { resolveSurcharge } from '../../domain/feeRules';
-import { FEE_RULE, parseNumberInput } from '../../domain/numberInput';
-import { calculateBreakdown, TAG_CURRENCY } from '../../domain/pricing';
+import { FEE_RULE } from '../../domain/numberInput';
+import { calculateBreakdown, EXAMPLE_PRICE_USD, TAG_CURRENCY } from '../../domain/pricing';
 import { useExchangeRate } from '../../hooks/useExchangeRate';
 import { useFeeRules } from '../../hooks/useFeeRules';
-import { useNumberInputMessage } from '../../hooks/useNumberInputMessage';
+import { useParsedNumber } from '../../hooks/useParsedNumber';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { joinCaption } from '../../i18n/joinCaption';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -27,7 +27,6 @@ import { useRegionNames } from '../../i18n/useRegionNames';
 import { spacing } from '../../theme/tokens';
 import { createUseStyles } from '../../theme/useTheme';
 
-const EXAMPLE_PRICE_USD = 20;
 const STEP_PCT = 0.1;
 
 export interface CardFeeSheetProps {
@@ -54,15 +53,14 @@ function CardFeeForm({ onSaved }: { onSaved: () => void }): ReactNode {
   const styles = useStyles();
   const { formatNumber, formatPercent } = useFormatters();
   const { getCountryName } = useRegionNames();
-  const getInputMessage = useNumberInputMessage();
+
   const updateSettings = useUpdateSettings();
   const homeCountry = useSetting('homeCountry');
   const savedOverride = useSetting('surchargePctOverride');
   const defaultFee = resolveSurcharge(useFeeRules(), homeCountry, null);
   const [isOwnFee, setIsOwnFee] = useState(savedOverride !== null);
   const [feeText, setFeeText] = useState(formatNumber(savedOverride ?? defaultFee.pct));
-  const ownFee = parseNumberInput(feeText, FEE_RULE);
-  const ownPct = ownFee.isValid ? ownFee.value : null;
+  const { value: ownPct, errorMessage } = useParsedNumber(feeText, FEE_RULE);
   const chosenPct = isOwnFee ? ownPct : defaultFee.pct;
 
   function stepFee(stepPct: number): void {
@@ -124,7 +122,7 @@ function CardFeeForm({ onSaved }: { onSaved: () => void }): ReactNode {
                 onPress={() => stepFee(STEP_PCT)}
               />
             </View>
-            {!ownFee.isValid && <FieldError message={getInputMessage(ownFee.error, FEE_RULE)} />}
+            {errorMessage && <FieldError message={errorMessage} />}
           </View>
         )}
       </View>

@@ -10,9 +10,8 @@ import { CountrySheet } from '../../components/pickers/CountrySheet';
 import { CurrencySheet } from '../../components/pickers/CurrencySheet';
 import { SectionLabel } from '../../components/SectionLabel';
 import { getDefaultCurrency } from '../../domain/countries';
-import { resolveSurcharge } from '../../domain/feeRules';
-import { useFeeRules } from '../../hooks/useFeeRules';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import { useSurcharge } from '../../hooks/useSurcharge';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useRegionNames } from '../../i18n/useRegionNames';
 import { CardFeeSheet } from './CardFeeSheet';
@@ -25,11 +24,7 @@ export function MoneySection(): ReactNode {
   const updateSettings = useUpdateSettings();
   const homeCountry = useSetting('homeCountry');
   const currency = useSetting('currency');
-  const surcharge = resolveSurcharge(
-    useFeeRules(),
-    homeCountry,
-    useSetting('surchargePctOverride'),
-  );
+  const surcharge = useSurcharge();
   const [openSheet, setOpenSheet] = useState<'country' | 'currency' | 'fee' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const currencySymbol = getCurrencySymbol(currency);

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ListCard } from '../../components/ListCard';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useSetting } from '../../hooks/useSettings';
 import { radii, spacing } from '../../theme/tokens';
 import { createUseStyles } from '../../theme/useTheme';
@@ -13,18 +14,14 @@ import { SettingsRow } from './SettingsRow';
 
 /** A larger party, or a narrower window, shows a count instead of each age. */
 const MAX_VISIBLE_AGE_COUNT = 4;
-const MIN_WIDTH_FOR_AGES = 360;
 
 export function TripSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const ages = useSetting('partyAges');
-  const { width, fontScale } = useWindowDimensions();
-  const showsAges =
-    ages.length > 0 &&
-    ages.length <= MAX_VISIBLE_AGE_COUNT &&
-    width / fontScale >= MIN_WIDTH_FOR_AGES;
+  const isNarrowScreen = useIsNarrowScreen();
+  const showsAges = ages.length > 0 && ages.length <= MAX_VISIBLE_AGE_COUNT && !isNarrowScreen;
   const summary =
     ages.length === 0
       ? t('settings.party.addAges')

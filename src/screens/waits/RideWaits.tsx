@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FeedCredit } from '../../components/rides/FeedCredit';
 import { getWaitTone } from '../../components/rides/WaitBadge';
 import type { Statistic } from '../../components/StatisticsCard';
 import { StatisticsCard } from '../../components/StatisticsCard';
@@ -7,7 +8,6 @@ import type { ParkId } from '../../domain/parks';
 import { useWaits } from '../../hooks/useWaits';
 import { useFormatters } from '../../i18n/useFormatters';
 import { RideForecast, useBestTime } from '../planner/RideForecast';
-import { FeedCredit } from './FeedCredit';
 
 export interface RideWaitsProps {
   parkId: ParkId;

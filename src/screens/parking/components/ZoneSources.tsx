@@ -10,9 +10,8 @@ import { IconTile } from '../../../components/IconTile';
 import { ListItem } from '../../../components/ListItem';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Text } from '../../../components/Text';
-import { useToast } from '../../../components/toast/useToast';
-import { useServices } from '../../../context/SessionContext';
 import type { ZoneSource } from '../../../domain/riskZones';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme/tokens';
 
@@ -41,19 +40,15 @@ export function ZoneSources({ sources }: { sources: readonly ZoneSource[] }): Re
 function SourceRow({ source }: { source: ZoneSource }): ReactNode {
   const { publisher, url, firstYear, lastYear, incidentCount } = source;
   const { t } = useTranslation();
-  const { device } = useServices();
+  const openLink = useOpenLink();
   const { formatNumber } = useFormatters();
-  const showToast = useToast();
   const kind = t(`parking.zone.sourceKind.${source.kind}`);
   const years = firstYear === lastYear ? firstYear : `${firstYear}–${lastYear}`;
 
   const linkProps = url !== null && {
     role: 'link' as const,
     trailing: <Icon icon={ExternalLink} color="textSecondary" size={18} />,
-    onPress: () =>
-      device
-        .openUrl(url)
-        .catch(() => showToast({ message: t('parking.zone.linkFailed'), isError: true })),
+    onPress: () => openLink(url),
   };
 
   return (

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DayEstimate } from '../../../api/plannerApi';
+import { FeedCredit } from '../../../components/rides/FeedCredit';
 import { SampleDataBadge } from '../../../components/SampleDataBadge';
 import { Text } from '../../../components/Text';
 import type { TripDay } from '../../../domain/trip';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme/tokens';
-import { FeedCredit } from '../../waits/FeedCredit';
 import { usePlannerFormatters } from '../usePlannerFormatters';
 
 export interface EstimateNotesProps {

@@ -9,10 +9,10 @@ import { Sheet } from '../../../components/sheet/Sheet';
 import { TextField } from '../../../components/TextField';
 import { DISCOUNT_RULE } from '../../../domain/numberInput';
 import { applyDiscounts } from '../../../domain/pricing';
+import { useParsedNumber } from '../../../hooks/useParsedNumber';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme/tokens';
 import { ResultCard } from '../ResultCard';
-import { useParsedNumber } from '../useParsedNumber';
 import { usePriceTexts } from '../usePriceTexts';
 
 const PRESET_PCTS = [10, 15, 20, 25, 30, 40, 50];

@@ -17,7 +17,7 @@ import { createUseStyles } from '../../../theme/useTheme';
 import { LargeAmount } from '../LargeAmount';
 import { usePriceTexts } from '../usePriceTexts';
 import { useRateOrigin } from '../useRateOrigin';
-import { SerratedEdge } from './ReceiptDecorations';
+import { SerratedEdge } from './SerratedEdge';
 
 export interface ReceiptProps {
   input: PriceInput;

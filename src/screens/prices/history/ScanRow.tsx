@@ -3,29 +3,26 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Amount } from '../../../components/Amount';
-import { Divider } from '../../../components/Divider';
 import { IconTile } from '../../../components/IconTile';
+import type { RowPosition } from '../../../components/ListCardRow';
+import { ListCardRow } from '../../../components/ListCardRow';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useServices } from '../../../context/SessionContext';
 import { applyDiscounts } from '../../../domain/pricing';
 import type { ScanRecord } from '../../../domain/scanRecord';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { radii, spacing } from '../../../theme/tokens';
-import { createUseStyles } from '../../../theme/useTheme';
+import { spacing } from '../../../theme/tokens';
 import { TagThumbnail } from '../TagThumbnail';
 import { usePriceTexts } from '../usePriceTexts';
 
 /** With less room than this beside the amount, the amount moves to its own line. */
 const MIN_TEXT_WIDTH = 110;
 
-export interface ScanRowProps {
+export interface ScanRowProps extends RowPosition {
   scan: ScanRecord;
-  /** The first and last rows of a day round the corners of its card. */
-  isFirst: boolean;
-  isLast: boolean;
   onPress: (scan: ScanRecord) => void;
 }
 
@@ -35,7 +32,6 @@ export const ScanRow = memo(function ScanRowView({
   isLast,
   onPress,
 }: ScanRowProps): ReactNode {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { photos } = useServices();
@@ -47,8 +43,7 @@ export const ScanRow = memo(function ScanRowView({
     ? describeDiscount(totalDiscountPct, 0)
     : formatTime(new Date(scan.createdAt));
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Divider />}
+    <ListCardRow isFirst={isFirst} isLast={isLast}>
       <Touchable style={styles.content} onPress={() => onPress(scan)}>
         {scan.imageFileName ? (
           <TagThumbnail uri={photos.getUri(scan.imageFileName)} />
@@ -67,12 +62,11 @@ export const ScanRow = memo(function ScanRowView({
           <Amount>{formatMoney(scan.finalHome, scan.currency)}</Amount>
         </View>
       </Touchable>
-    </View>
+    </ListCardRow>
   );
 });
 
-const useStyles = createUseStyles(({ colors }) => ({
-  row: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
+const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 11 },
   body: {
     flex: 1,
@@ -82,6 +76,4 @@ const useStyles = createUseStyles(({ colors }) => ({
     columnGap: spacing.sm,
   },
   texts: { flex: 1, gap: 2 },
-  first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-}));
+});

@@ -11,9 +11,8 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { Text } from '../../../components/Text';
-import { useToast } from '../../../components/toast/useToast';
-import { useServices } from '../../../context/SessionContext';
 import licenses from '../../../generated/licenses.json';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 import { DATA_SOURCES } from './dataSources';
 
 type License = (typeof licenses)[number];
@@ -22,15 +21,8 @@ type License = (typeof licenses)[number];
 export function CreditsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { device } = useServices();
-  const showToast = useToast();
+  const openLink = useOpenLink();
   const [openLicense, setOpenLicense] = useState<License | null>(null);
-
-  function openLink(url: string): void {
-    device
-      .openUrl(url)
-      .catch(() => showToast({ message: t('settings.credits.linkFailed'), isError: true }));
-  }
 
   return (
     <Screen

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useServices } from '../../context/SessionContext';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import type { Attribution } from '../../domain/waits';
 import { MIN_TOUCH_TARGET } from '../../theme/tokens';
 
@@ -14,13 +14,9 @@ export interface FeedCreditProps {
 
 /** The wait feed's linked credit, which its terms require wherever its waits appear. */
 export function FeedCredit({ attribution, style }: FeedCreditProps): ReactNode {
-  const { device } = useServices();
+  const openLink = useOpenLink();
   return (
-    <Touchable
-      role="link"
-      style={[styles.link, style]}
-      // A phone without a browser cannot open the link; the credit is still shown.
-      onPress={() => device.openUrl(attribution.url).catch(() => undefined)}>
+    <Touchable role="link" style={[styles.link, style]} onPress={() => openLink(attribution.url)}>
       <Text variant="caption" color="textSecondary" style={styles.label}>
         {attribution.text}
       </Text>

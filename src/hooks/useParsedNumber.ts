@@ -1,6 +1,6 @@
-import type { NumberRule } from '../../domain/numberInput';
-import { parseNumberInput } from '../../domain/numberInput';
-import { useNumberInputMessage } from '../../hooks/useNumberInputMessage';
+import type { NumberRule } from '../domain/numberInput';
+import { parseNumberInput } from '../domain/numberInput';
+import { useNumberInputMessage } from './useNumberInputMessage';
 
 /** Exactly one of the two is null. */
 export interface ParsedNumber {
