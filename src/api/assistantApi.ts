@@ -5,6 +5,7 @@ import type { components } from '../generated/api';
 import { ApiError } from './ApiError';
 import { postEventStream } from './eventStream';
 import type { HttpClient } from './httpClient';
+import { parseBody } from './httpClient';
 import type { DayOrder, DayOrderRequest } from './plannerApi';
 import { requestDayOrder } from './plannerApi';
 
@@ -39,27 +40,19 @@ const attractionsSchema = z.object({ items: z.array(attractionCardSchema) }) sat
 }>;
 const errorSchema = z.object({ code: z.string() });
 
-function parseData<Data>(schema: z.ZodType<Data>, data: unknown): Data {
-  const result = schema.safeParse(data);
-  if (!result.success) {
-    throw new ApiError('invalid_response');
-  }
-  return result.data;
-}
-
 /** Returns null for an event that carries no content, or that a later server added. */
 function parseEvent(name: string | undefined, data: unknown): AnswerEvent | null {
   switch (name) {
     case 'start': {
-      const { remainingMessageCount, ...source } = parseData(startSchema, data);
+      const { remainingMessageCount, ...source } = parseBody(startSchema, data);
       return { type: 'start', source, remainingMessageCount };
     }
     case 'delta':
-      return { type: 'delta', text: parseData(deltaSchema, data).text };
+      return { type: 'delta', text: parseBody(deltaSchema, data).text };
     case 'attractions':
-      return { type: 'attractions', cards: parseData(attractionsSchema, data).items };
+      return { type: 'attractions', cards: parseBody(attractionsSchema, data).items };
     case 'error':
-      throw new ApiError(parseData(errorSchema, data).code);
+      throw new ApiError(parseBody(errorSchema, data).code);
     default:
       return null;
   }

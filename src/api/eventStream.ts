@@ -3,6 +3,7 @@ import { ApiError } from './ApiError';
 import type { HttpClient } from './httpClient';
 import { parseErrorBody } from './httpClient';
 import { parseJson } from './parseJson';
+import { runWithSignals } from './runWithSignals';
 
 export interface EventStreamRequest {
   url: string;
@@ -17,13 +18,20 @@ export interface EventStreamRequest {
  * with an `ApiError`. It uses XMLHttpRequest because React Native's `fetch` has no body stream.
  */
 export function postEventStream(
-  { baseUrl, session }: Pick<HttpClient, 'baseUrl' | 'session'>,
+  httpClient: HttpClient,
+  request: EventStreamRequest,
+): Promise<void> {
+  return runWithSignals([request.signal, httpClient.session.signal], signal =>
+    sendStreamRequest(httpClient, { ...request, signal }),
+  );
+}
+
+function sendStreamRequest(
+  { baseUrl, session }: HttpClient,
   { url, data, onEvent, signal }: EventStreamRequest,
 ): Promise<void> {
   const request = new XMLHttpRequest();
   const parser = createParser({ onEvent: event => onEvent(event.event, parseJson(event.data)) });
-  const abortRequest = (): void => request.abort();
-  const signals = [signal, session.signal];
   let parsedLength = 0;
 
   return new Promise<void>((resolve, reject) => {
@@ -41,11 +49,11 @@ export function postEventStream(
       }
     }
 
-    if (signals.some(({ aborted }) => aborted)) {
+    if (signal.aborted) {
       throw new ApiError('cancelled');
     }
-    signals.forEach(item => item.addEventListener('abort', abortRequest));
-    request.open('POST', baseUrl.replace(/\/$/, '') + url);
+    signal.addEventListener('abort', () => request.abort());
+    request.open('POST', baseUrl + url);
     request.setRequestHeader('Accept', 'text/event-stream');
     request.setRequestHeader('Content-Type', 'application/json');
     request.setRequestHeader('X-Install-Id', session.installId);
@@ -63,5 +71,5 @@ export function postEventStream(
     request.ontimeout = () => reject(new ApiError('timeout'));
     request.onabort = () => reject(new ApiError('cancelled'));
     request.send(JSON.stringify(data));
-  }).finally(() => signals.forEach(item => item.removeEventListener('abort', abortRequest)));
+  });
 }

@@ -2,6 +2,7 @@ import type { AxiosRequestConfig } from 'axios';
 import axios, { isAxiosError, isCancel } from 'axios';
 import { z } from 'zod';
 import { ApiError } from './ApiError';
+import { runWithSignals } from './runWithSignals';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 
@@ -21,10 +22,20 @@ export interface HttpRequest<Body> extends Omit<AxiosRequestConfig, 'signal'> {
 }
 
 export interface HttpClient {
+  /** Has no trailing slash. */
   baseUrl: string;
   session: ApiSession;
   /** Resolves with the validated body, or rejects with an `ApiError`. */
   sendRequest: <Body>(request: HttpRequest<Body>) => Promise<Body>;
+}
+
+/** Validates `body`, or throws an `ApiError` with the code `invalid_response`. */
+export function parseBody<Body>(schema: z.ZodType<Body>, body: unknown): Body {
+  const result = schema.safeParse(body);
+  if (!result.success) {
+    throw new ApiError('invalid_response');
+  }
+  return result.data;
 }
 
 /** Converts an error response. A body without the server's error shape came from a proxy. */
@@ -46,24 +57,6 @@ function toApiError(error: unknown): unknown {
     return parseErrorBody(error.response.data);
   }
   return new ApiError('network');
-}
-
-/** Runs `task` with a signal that aborts when any of `signals` does. */
-async function runWithSignals<Result>(
-  signals: readonly (AbortSignal | undefined)[],
-  task: (signal: AbortSignal) => Promise<Result>,
-): Promise<Result> {
-  const controller = new AbortController();
-  const abortTask = (): void => controller.abort();
-  if (signals.some(signal => signal?.aborted)) {
-    abortTask();
-  }
-  signals.forEach(signal => signal?.addEventListener('abort', abortTask));
-  try {
-    return await task(controller.signal);
-  } finally {
-    signals.forEach(signal => signal?.removeEventListener('abort', abortTask));
-  }
 }
 
 export function createHttpClient(baseUrl: string, session: ApiSession): HttpClient {
@@ -89,12 +82,8 @@ export function createHttpClient(baseUrl: string, session: ApiSession): HttpClie
         throw timeoutController.signal.aborted ? new ApiError('timeout') : toApiError(error);
       })
       .finally(() => clearTimeout(timer));
-    const result = schema.safeParse(response.data);
-    if (!result.success) {
-      throw new ApiError('invalid_response');
-    }
-    return result.data;
+    return parseBody(schema, response.data);
   }
 
-  return { baseUrl, session, sendRequest };
+  return { baseUrl: baseUrl.replace(/\/$/, ''), session, sendRequest };
 }

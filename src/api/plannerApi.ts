@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { ParkId } from '../domain/parks';
+import { attributionSchema } from '../domain/waits';
 import type { components } from '../generated/api';
 import type { HttpClient } from './httpClient';
 
@@ -59,7 +60,7 @@ const timelineSchema = z.object({
 const dayEstimateSchema = z.object({
   hours: hoursSchema,
   waitsAsOf: z.iso.datetime({ offset: true }).nullable(),
-  attribution: z.object({ text: z.string(), url: z.string() }).nullable(),
+  attribution: attributionSchema.nullable(),
   isSample: z.boolean(),
   unestimatedStops: z.array(
     z.object({ id: z.string(), walkMinutes: z.int().nullable(), durationMinutes: z.int() }),

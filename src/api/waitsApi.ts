@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { attributionSchema } from '../domain/conversation';
 import type { ParkId } from '../domain/parks';
 import { PARK_IDS } from '../domain/parks';
 import type { ParkWaits } from '../domain/waits';
-import { WAIT_STATUSES } from '../domain/waits';
+import { attributionSchema, WAIT_STATUSES } from '../domain/waits';
 import type { Unsubscribe } from '../platform/observable';
 import type { HttpClient } from './httpClient';
 import { parseJson } from './parseJson';
@@ -37,7 +36,7 @@ const parkWaitsSchema = z.object({
 }) satisfies z.ZodType<ParkWaits>;
 
 export function createHttpWaitsApi(httpClient: HttpClient): WaitsApi {
-  const socketBaseUrl = httpClient.baseUrl.replace(/^http/, 'ws').replace(/\/$/, '');
+  const socketBaseUrl = httpClient.baseUrl.replace(/^http/, 'ws');
   return {
     getWaits: (parkId, signal) =>
       httpClient.sendRequest({

@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import { ATTRACTION_CATEGORIES } from './attractions';
 import { PARK_IDS } from './parks';
-import { WAIT_STATUSES } from './waits';
+import { attributionSchema, WAIT_STATUSES } from './waits';
 
 export const MAX_QUESTION_LENGTH = 2_000;
 export const DAILY_MESSAGE_LIMIT = 60;
 const MAX_HISTORY_EXCHANGES = 3;
-
-export const attributionSchema = z.object({ text: z.string(), url: z.string() });
 
 export const attractionCardSchema = z.object({
   attractionId: z.string(),

@@ -47,7 +47,7 @@ export type Entitlement =
 export type EntitlementState = Entitlement['state'];
 
 /** Returns whether `purchase` grants its 30 days. */
-export function isPaid(purchase: PassPurchase): boolean {
+function isPaid(purchase: PassPurchase): boolean {
   return purchase.status === 'purchased' || purchase.status === 'consumed';
 }
 
@@ -57,7 +57,7 @@ function deduplicatePurchases(purchases: PassPurchase[]): PassPurchase[] {
 }
 
 /** Returns the expiry after a purchase at `purchasedAt`, given the previous `expiresAt`. */
-export function extendExpiry(expiresAt: number, purchasedAt: number): number {
+function extendExpiry(expiresAt: number, purchasedAt: number): number {
   return Math.max(purchasedAt, expiresAt) + PASS_DURATION_MS;
 }
 

@@ -1,9 +1,12 @@
+import { z } from 'zod';
 import type { components } from '../generated/api';
 import { MINUTE_MS } from './duration';
 
 export type ParkWaits = components['schemas']['ParkWaits'];
 export type AttractionWait = components['schemas']['AttractionWait'];
 export type Attribution = components['schemas']['Attribution'];
+
+export const attributionSchema = z.object({ text: z.string(), url: z.string() });
 
 export const WAIT_STATUSES = ['operating', 'down', 'closed', 'refurbishment', 'unknown'] as const;
 

@@ -19,15 +19,15 @@ export interface LocationState {
 const INITIAL_STATE: LocationState = { fix: null, lastKnownFix: null, isUnavailable: false };
 
 /**
- * Watches the device's position while `isEnabled`, the permission is granted, the calling screen
+ * Watches the device's position while the permission is granted, the calling screen
  * is focused and the app is in the foreground. It never prompts for the permission.
  */
-export function useLocation(isEnabled = true): LocationState {
+export function useLocation(): LocationState {
   const { clock, location } = useServices();
   const isGranted = usePermission('location').status === 'granted';
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
-  const shouldWatch = isEnabled && isGranted && isFocused && isInForeground;
+  const shouldWatch = isGranted && isFocused && isInForeground;
   const [state, setState] = useState(INITIAL_STATE);
 
   useEffect(() => {

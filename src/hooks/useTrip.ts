@@ -9,8 +9,8 @@ import { createTripStore } from '../storage/tripStore';
 import { useToday } from './useToday';
 
 /** Returns a part of the stored trip's state, and re-renders only when that part changes. */
-export function useTripState<Part>(selectPart: (state: TripState) => Part): Part {
-  return useStore(useSessionResource(createTripStore), selectPart);
+export function useTripState<Value>(select: (state: TripState) => Value): Value {
+  return useStore(useSessionResource(createTripStore), select);
 }
 
 export function useTripDay(dayId: string): TripDay | undefined {

@@ -18,8 +18,6 @@ export interface Waits {
   /** Null before the first response. `asOf` is null when there are no live waits. */
   parkWaits: ParkWaits | null;
   isLoading: boolean;
-  /** The failure of the last request, unless waits have arrived since. */
-  error: unknown;
   /** Resolves with whether the request succeeded. */
   refreshWaits: () => Promise<boolean>;
 }
@@ -43,7 +41,7 @@ export function useWaits(parkId: ParkId): Waits {
   const session = useSession();
   const isOnline = useIsOnline();
   const nowMs = useNow(EXPIRY_CHECK_INTERVAL_MS).getTime();
-  const { data, error, errorUpdateCount, refetch } = useQuery({
+  const { data, errorUpdateCount, refetch } = useQuery({
     queryKey: getQueryKey(parkId),
     queryFn: async ({ signal }) =>
       createSnapshot(session, await session.apis.waits.getWaits(parkId, signal)),
@@ -55,7 +53,6 @@ export function useWaits(parkId: ParkId): Waits {
   return {
     parkWaits,
     isLoading: isOnline && !data && errorUpdateCount === 0,
-    error,
     refreshWaits: async () => (await refetch()).isSuccess,
   };
 }

@@ -2,6 +2,7 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { createObservable } from '../platform/observable';
 import type { RecordType } from './recordFormat';
 import { decodeRecord, encodeRecord } from './recordFormat';
+import { TaskQueue } from './TaskQueue';
 
 export type KeyValueStorage = Pick<
   AsyncStorage,
@@ -36,25 +37,25 @@ export class RecordStore {
   readonly lastFailure = createObservable<StorageFailure | null>(null);
 
   private readonly unreadableTextByKey = new Map<string, string>();
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly queue = new TaskQueue();
   private isClosed = false;
 
   constructor(private readonly storage: KeyValueStorage) {}
 
   async readRecord<Value>(type: RecordType<Value>, id?: string): Promise<Value | null> {
-    const [value] = await this.enqueueTask(() => this.readKeys(type, [getKey(type, id)]));
+    const [value] = await this.queue.enqueueTask(() => this.readKeys(type, [getKey(type, id)]));
     return value ?? null;
   }
 
   /** Reads the records with the given `ids`, in no particular order, and skips absent ones. */
   readRecords<Value>(type: RecordType<Value>, ids: readonly string[]): Promise<Value[]> {
     const keys = ids.map(id => getKey(type, id));
-    return this.enqueueTask(() => this.readKeys(type, keys));
+    return this.queue.enqueueTask(() => this.readKeys(type, keys));
   }
 
   /** Reads every record of `type` that has an id, in no particular order. */
   readAllRecords<Value>(type: RecordType<Value>): Promise<Value[]> {
-    return this.enqueueTask(async () => this.readKeys(type, await this.listKeys(type)));
+    return this.queue.enqueueTask(async () => this.readKeys(type, await this.listKeys(type)));
   }
 
   writeRecord<Value>(type: RecordType<Value>, value: Value, id?: string): Promise<boolean> {
@@ -86,20 +87,14 @@ export class RecordStore {
 
   /** Erases the storage. Later writes are dropped, so that work in flight cannot restore data. */
   clearAndClose(): Promise<void> {
-    return this.enqueueTask(async () => {
+    return this.queue.enqueueTask(async () => {
       await this.storage.clear();
       this.isClosed = true;
     });
   }
 
-  private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(task);
-    this.queue = result.catch(() => undefined);
-    return result;
-  }
-
   private enqueueWrite(task: () => Promise<void>): Promise<boolean> {
-    return this.enqueueTask(async () => {
+    return this.queue.enqueueTask(async () => {
       if (this.isClosed) {
         return false;
       }

@@ -4,6 +4,7 @@ import type { Conversation, Message } from '../domain/conversation';
 import { conversationSchema, isUnfinished, messageSchema } from '../domain/conversation';
 import type { RecordType } from './recordFormat';
 import type { RecordStore } from './RecordStore';
+import type { LoadStatus } from './storeTypes';
 
 /** Even, so that a page never separates an answer from its question. */
 const PAGE_SIZE = 40;
@@ -26,7 +27,7 @@ export function getMessageRecordId(message: Pick<Message, 'conversationId' | 'in
 }
 
 export interface ConversationState {
-  status: 'loading' | 'ready' | 'failed';
+  status: LoadStatus;
   /** Null until the first question. */
   conversation: Conversation | null;
   /** The pages read so far, oldest message first. */

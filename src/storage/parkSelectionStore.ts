@@ -5,9 +5,8 @@ import { MINUTE_MS } from '../domain/duration';
 import type { LocationFix } from '../domain/locationFix';
 import type { ParkId } from '../domain/parks';
 import { findParkAt, PARK_IDS } from '../domain/parks';
-import type { Clock } from '../platform/clock';
 import type { RecordType } from './recordFormat';
-import type { RecordStore } from './RecordStore';
+import type { StoreDependencies } from './storeTypes';
 
 /** A park is about 1 km across, and two of them share a border. */
 const MAX_USABLE_ACCURACY_M = 300;
@@ -52,10 +51,7 @@ export function selectParkId({ choice, detectedParkId }: ParkSelectionState): Pa
 export function createParkSelectionStore({
   records,
   services: { clock },
-}: {
-  records: RecordStore;
-  services: { clock: Clock };
-}): StoreApi<ParkSelectionState> {
+}: StoreDependencies<'clock'>): StoreApi<ParkSelectionState> {
   let detectedAtMs = 0;
 
   const store = createStore<ParkSelectionState>((setState, getState) => {

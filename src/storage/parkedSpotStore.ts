@@ -2,9 +2,8 @@ import type { StoreApi } from 'zustand';
 import { createStore } from 'zustand';
 import type { ParkedSpot } from '../domain/parkedSpot';
 import { parkedSpotSchema, setChecklistItem } from '../domain/parkedSpot';
-import type { PhotoFiles } from '../platform/photos/photoFiles';
 import type { RecordType } from './recordFormat';
-import type { RecordStore } from './RecordStore';
+import type { LoadStatus, StoreDependencies } from './storeTypes';
 
 export const parkedSpotRecordType: RecordType<ParkedSpot> = {
   name: 'parkedSpot',
@@ -21,7 +20,7 @@ export interface ClearedSpot {
 
 /** Changes apply at once. When a write fails, `RecordStore` reports it and no photo is deleted. */
 export interface ParkedSpotState {
-  status: 'loading' | 'loaded' | 'failed';
+  status: LoadStatus;
   spot: ParkedSpot | null;
   loadSpot: () => Promise<void>;
   /** Replaces the current spot, and deletes its photo. */
@@ -33,11 +32,11 @@ export interface ParkedSpotState {
   clearSpot: () => Promise<ClearedSpot | null>;
 }
 
-export function createParkedSpotStore(
-  records: RecordStore,
-  photos: PhotoFiles,
-): StoreApi<ParkedSpotState> {
-  return createStore((setState, getState) => {
+export function createParkedSpotStore({
+  records,
+  services: { photos },
+}: StoreDependencies<'photos'>): StoreApi<ParkedSpotState> {
+  const store = createStore<ParkedSpotState>((setState, getState) => {
     let storedPhotoFileName: string | null = null;
 
     async function saveSpot(spot: ParkedSpot): Promise<void> {
@@ -86,7 +85,7 @@ export function createParkedSpotStore(
         try {
           const spot = await records.readRecord(parkedSpotRecordType);
           storedPhotoFileName = spot?.photoFileName ?? null;
-          setState({ status: 'loaded', spot });
+          setState({ status: 'ready', spot });
         } catch {
           setState({ status: 'failed' });
         }
@@ -120,6 +119,9 @@ export function createParkedSpotStore(
       },
     };
   });
+
+  void store.getState().loadSpot();
+  return store;
 }
 
 /** A missing or undeletable photo must not block a change to the spot itself. */

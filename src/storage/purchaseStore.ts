@@ -3,11 +3,11 @@ import type { StoreApi } from 'zustand';
 import { createStore } from 'zustand';
 import type { PurchaseHistory } from '../domain/entitlement';
 import { EMPTY_PURCHASE_HISTORY, mergePurchases, PURCHASE_STATUSES } from '../domain/entitlement';
-import type { Clock } from '../platform/clock';
-import type { PassStore, StoreOutcome, StorePurchaseList } from '../platform/passStore/PassStore';
+import type { StoreOutcome, StorePurchaseList } from '../platform/passStore/PassStore';
 import { withTimeout } from '../platform/passStore/withTimeout';
 import type { RecordType } from './recordFormat';
-import type { RecordStore } from './RecordStore';
+import type { StoreDependencies } from './storeTypes';
+import { TaskQueue } from './TaskQueue';
 
 export const purchaseHistoryRecordType: RecordType<PurchaseHistory> = {
   name: 'purchaseHistory',
@@ -36,37 +36,27 @@ export interface PurchaseState {
   synchronize: () => Promise<void>;
 }
 
-export interface PurchaseStoreDependencies {
-  records: RecordStore;
-  services: { clock: Clock; passStore: PassStore };
-}
-
 /** Keeps the purchase history in step with the app store. */
 export function createPurchaseStore({
   records,
   services: { clock, passStore },
-}: PurchaseStoreDependencies): StoreApi<PurchaseState> {
+}: StoreDependencies<'clock' | 'passStore'>): StoreApi<PurchaseState> {
+  // Store calls run one at a time: a list read before a purchase must not be merged after it.
+  const queue = new TaskQueue();
   let hasReadFailed = false;
   let purchaseInProgress: Promise<StoreOutcome> | null = null;
   const store = createStore<PurchaseState>(() => ({
     history: null,
     buy: () => {
-      purchaseInProgress ??= enqueueTask(buyPass).finally(() => {
+      purchaseInProgress ??= queue.enqueueTask(buyPass).finally(() => {
         purchaseInProgress = null;
       });
       return purchaseInProgress;
     },
-    restore: () => enqueueTask(restorePurchases),
-    synchronize: () => enqueueTask(synchronizePurchases),
+    restore: () => queue.enqueueTask(restorePurchases),
+    synchronize: () => queue.enqueueTask(synchronizePurchases),
   }));
-  let queue: Promise<unknown> = loadHistory();
-
-  // Store calls run one at a time: a list read before a purchase must not be merged after it.
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(task);
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  void queue.enqueueTask(loadHistory);
 
   function getHistory(): PurchaseHistory {
     return store.getState().history ?? EMPTY_PURCHASE_HISTORY;

@@ -2,9 +2,8 @@ import type { StoreApi } from 'zustand';
 import { createStore } from 'zustand';
 import type { ScanRecord } from '../domain/scanRecord';
 import { scanRecordSchema, sortNewestFirst } from '../domain/scanRecord';
-import type { PhotoFiles } from '../platform/photos/photoFiles';
 import type { RecordType } from './recordFormat';
-import type { RecordStore } from './RecordStore';
+import type { LoadStatus, StoreDependencies } from './storeTypes';
 
 export const scanRecordType: RecordType<ScanRecord> = {
   name: 'scan',
@@ -22,7 +21,7 @@ export type SaveOutcome = 'saved' | 'savedWithoutPhoto' | 'failed';
 
 /** Each action writes one record, and changes `scans` only after the write has succeeded. */
 export interface ScanHistoryState {
-  status: 'loading' | 'ready' | 'failed';
+  status: LoadStatus;
   /** Newest first. */
   scans: readonly ScanRecord[];
   loadScans: () => Promise<void>;
@@ -33,16 +32,16 @@ export interface ScanHistoryState {
   clearScans: () => Promise<boolean>;
 }
 
-export function createScanHistoryStore(
-  records: RecordStore,
-  photos: PhotoFiles,
-): StoreApi<ScanHistoryState> {
+export function createScanHistoryStore({
+  records,
+  services: { photos },
+}: StoreDependencies<'photos'>): StoreApi<ScanHistoryState> {
   /** Resolves with null if `record` has no photo, or its file is missing. */
   async function detachPhoto({ imageFileName }: ScanRecord): Promise<string | null> {
     return imageFileName ? photos.moveToTemporary(imageFileName).catch(() => null) : null;
   }
 
-  return createStore((setState, getState) => {
+  const store = createStore<ScanHistoryState>((setState, getState) => {
     function listScansExcept(id: string): ScanRecord[] {
       return getState().scans.filter(scan => scan.id !== id);
     }
@@ -101,4 +100,7 @@ export function createScanHistoryStore(
       },
     };
   });
+
+  void store.getState().loadScans();
+  return store;
 }

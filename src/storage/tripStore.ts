@@ -4,6 +4,8 @@ import type { Trip, TripDay } from '../domain/trip';
 import { sortDays, tripDaySchema } from '../domain/trip';
 import type { RecordType } from './recordFormat';
 import type { RecordStore } from './RecordStore';
+import type { LoadStatus } from './storeTypes';
+import { TaskQueue } from './TaskQueue';
 
 /** One record per day, so that an edit writes a few kilobytes however long the trip is. */
 export const tripDayRecordType: RecordType<TripDay> = {
@@ -13,7 +15,7 @@ export const tripDayRecordType: RecordType<TripDay> = {
 };
 
 export interface TripState {
-  status: 'loading' | 'ready' | 'failed';
+  status: LoadStatus;
   trip: Trip;
   loadTrip: () => Promise<void>;
   /** Applies `update` at once and stores what it changed. Does nothing until the trip is loaded. */
@@ -22,7 +24,7 @@ export interface TripState {
 
 export function createTripStore({ records }: { records: RecordStore }): StoreApi<TripState> {
   const storedDays = new Map<string, TripDay>();
-  let lastSave = Promise.resolve();
+  const queue = new TaskQueue();
 
   /** Compares with what is stored, so that the next save repeats a write that failed. */
   async function saveTrip(trip: Trip): Promise<void> {
@@ -54,7 +56,7 @@ export function createTripStore({ records }: { records: RecordStore }): StoreApi
     updateTrip: update => {
       if (getState().status === 'ready') {
         setState({ trip: update(getState().trip) });
-        lastSave = lastSave.then(() => saveTrip(getState().trip));
+        void queue.enqueueTask(() => saveTrip(getState().trip));
       }
     },
   }));

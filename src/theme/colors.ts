@@ -112,15 +112,3 @@ export const darkTones: Record<Tone, ColorPair> = {
   'epic-universe': { text: '#B5C2F5', container: '#232B4D' },
   seaworld: { text: '#8FDAE6', container: '#12363D' },
 };
-
-/** The dominant colour of each park's emblem, for fills only. */
-export const parkBaseColors: Record<ParkId, string> = {
-  'magic-kingdom': '#6A55C9',
-  epcot: '#2673CC',
-  'hollywood-studios': '#C43D6B',
-  'animal-kingdom': '#5F8C2A',
-  'universal-studios': '#C98312',
-  'islands-of-adventure': '#DC5F35',
-  'epic-universe': '#27356F',
-  seaworld: '#128BA0',
-};

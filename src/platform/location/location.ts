@@ -1,4 +1,5 @@
 import type { LocationFix } from '../../domain/locationFix';
+import type { Unsubscribe } from '../observable';
 
 /** A fix, or `unavailable` when the device reports that it cannot determine one for now. */
 export type LocationUpdate = LocationFix | 'unavailable';
@@ -9,7 +10,6 @@ export type LocationListener = (update: LocationUpdate) => void;
 export interface LocationService {
   /**
    * Calls `listener` with the latest update, if there is one, and then with each new one.
-   * Returns the unsubscribe function.
    */
-  subscribe(listener: LocationListener): () => void;
+  subscribe(listener: LocationListener): Unsubscribe;
 }

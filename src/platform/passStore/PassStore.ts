@@ -1,4 +1,5 @@
 import type { PassPurchase, PurchaseList } from '../../domain/entitlement';
+import type { Unsubscribe } from '../observable';
 
 export interface PassProduct {
   productId: string;
@@ -36,6 +37,6 @@ export interface PassStore {
   listPurchases(): Promise<StorePurchaseList>;
   /** Confirms delivery of a paid purchase. Call it only after the purchase is persisted. */
   finish(transactionId: string): Promise<void>;
-  /** Calls `listener` on a change outside `buy`, such as an approval. Returns the unsubscriber. */
-  subscribe(listener: () => void): () => void;
+  /** Calls `listener` on a change outside `buy`, such as an approval. */
+  subscribe(listener: () => void): Unsubscribe;
 }

@@ -4,7 +4,7 @@ import type { Spec } from './specs/NativePassBilling';
 import { toRestoreResult, toStoreOutcome } from './storeResults';
 
 /** A non-renewing subscription in App Store Connect. */
-export const APP_STORE_PRODUCT_ID = 'trip_pass';
+const APP_STORE_PRODUCT_ID = 'trip_pass';
 
 /** Sells the pass through StoreKit 2. */
 export function createAppStorePassStore(billing: Spec, clock: Clock): PassStore {

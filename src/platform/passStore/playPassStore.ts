@@ -8,7 +8,7 @@ import { toRestoreResult, toStoreOutcome } from './storeResults';
  * One-time products at one price. Play Billing cannot sell an owned product again, and cannot list
  * a consumed one, so each extension takes another product id and remains restorable.
  */
-export const PLAY_PRODUCT_IDS = ['trip_pass_1', 'trip_pass_2', 'trip_pass_3'] as const;
+const PLAY_PRODUCT_IDS = ['trip_pass_1', 'trip_pass_2', 'trip_pass_3'] as const;
 
 /** Sells the pass through Play Billing. */
 export function createPlayPassStore(billing: Spec, clock: Clock): PassStore {

@@ -1,3 +1,5 @@
+import type { Unsubscribe } from '../observable';
+
 export type PermissionKind = 'camera' | 'location';
 
 /** `undetermined` can be requested; `denied` is changed in the system settings. */
@@ -9,6 +11,6 @@ export interface Permissions {
   /** Shows the system prompt, if the system still allows one. */
   requestPermission(kind: PermissionKind): Promise<PermissionStatus>;
   openSettings(): Promise<void>;
-  /** Calls `listener` whenever a status may have changed. Returns the unsubscribe function. */
-  subscribe(listener: () => void): () => void;
+  /** Calls `listener` whenever a status may have changed. */
+  subscribe(listener: () => void): Unsubscribe;
 }

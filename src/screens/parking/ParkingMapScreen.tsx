@@ -96,7 +96,7 @@ export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'
         <>
           {spotStatus === 'loading' && <Skeleton width="100%" height={54} />}
           {spotStatus === 'failed' && <Button label={t('common.tryAgain')} onPress={loadSpot} />}
-          {spotStatus === 'loaded' && (
+          {spotStatus === 'ready' && (
             <ParkingActions
               spot={spot}
               isLocating={isLocating}
