@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { memo } from 'react';
 import type { ColorToken, Tone } from '../theme/colors';
 import { useTheme } from '../theme/useTheme';
 
@@ -13,7 +14,7 @@ export interface IconProps {
 }
 
 /** A decorative line icon. The control around it carries the label. */
-export function Icon({
+export const Icon = memo(function IconView({
   icon: Glyph,
   size = 20,
   color = 'textPrimary',
@@ -25,6 +26,6 @@ export function Icon({
   return (
     <Glyph aria-hidden size={size} color={stroke} strokeWidth={strokeWidth} style={iconStyle} />
   );
-}
+});
 
 const iconStyle = { flexShrink: 0 };

@@ -1,6 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactNode } from 'react';
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccessibilityActionEvent, StyleProp, ViewStyle } from 'react-native';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -12,6 +12,7 @@ import { Icon } from '../../components/Icon';
 import { useServices } from '../../context/SessionContext';
 import { MIN_TOUCH_TARGET, radii, shadows } from '../../theme/tokens';
 import { createUseStyles } from '../../theme/useTheme';
+import { useBatchedRows } from './useBatchedRows';
 
 const DRAGGED_SCALE = 1.03;
 
@@ -36,6 +37,7 @@ export function SortableList<Row extends { id: string }>({
 }: SortableListProps<Row>): ReactNode {
   const { device } = useServices();
   const isMotionReduced = useReducedMotion();
+  const mountedRows = useBatchedRows(rows);
   const playHaptic = useCallback(() => device.playHaptic('selection'), [device]);
   const endDrag = useCallback(
     ({ fromIndex, toIndex }: SortableGridDragEndParams<Row>) => onMove(fromIndex, toIndex),
@@ -44,7 +46,7 @@ export function SortableList<Row extends { id: string }>({
   return (
     <Sortable.Grid
       customHandle
-      data={rows}
+      data={mountedRows}
       renderItem={renderRow}
       rowGap={gap}
       scrollableRef={scrollRef}
@@ -64,12 +66,16 @@ export function SortableList<Row extends { id: string }>({
 }
 
 /** The raised, outlined surface behind a row's content while it is dragged. */
-export function DragHighlight({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+export const DragHighlight = memo(function DragHighlightView({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
   const styles = useStyles();
   const { activationAnimationProgress } = useItemContext();
   const opacityStyle = useAnimatedStyle(() => ({ opacity: activationAnimationProgress.value }));
   return <Animated.View style={[styles.highlight, style, opacityStyle]} />;
-}
+});
 
 export interface DragHandleProps {
   /** The name of the row. */
@@ -80,7 +86,12 @@ export interface DragHandleProps {
 }
 
 /** The grip of a row. Screen readers get move-up and move-down actions in place of the drag. */
-export function DragHandle({ name, index, rowCount, onMove }: DragHandleProps): ReactNode {
+export const DragHandle = memo(function DragHandleView({
+  name,
+  index,
+  rowCount,
+  onMove,
+}: DragHandleProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const actions = [
@@ -111,7 +122,7 @@ export function DragHandle({ name, index, rowCount, onMove }: DragHandleProps): 
       </View>
     </Sortable.Handle>
   );
-}
+});
 
 const useStyles = createUseStyles(({ colors }) => ({
   highlight: {

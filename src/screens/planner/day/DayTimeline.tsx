@@ -112,8 +112,8 @@ function Stop({
         trailing={
           <DragHandle name={item.title} index={index} rowCount={rowCount} onMove={onMove} />
         }
-        onPress={() => onEdit(item)}
-        onToggleDone={onToggleDone && (() => onToggleDone(item))}
+        onPress={onEdit}
+        onToggleDone={onToggleDone}
       />
     </View>
   );

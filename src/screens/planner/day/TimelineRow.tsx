@@ -1,37 +1,31 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { StopEstimate } from '../../../api/plannerApi';
-import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { getWaitTone } from '../../../components/rides/WaitBadge';
 import type { ParkId } from '../../../domain/parks';
 import type { PlanItem } from '../../../domain/trip';
-import { joinCaption } from '../../../i18n/joinCaption';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../../theme/tokens';
 import { createUseStyles, useTheme } from '../../../theme/useTheme';
+import type { StopDetailsProps } from './StopDetails';
+import { StopDetails } from './StopDetails';
 
 const NODE_SIZE = 36;
 
-export interface TimelineRowProps {
-  item: PlanItem;
+export interface TimelineRowProps extends Omit<StopDetailsProps, 'status' | 'waitMinutes'> {
   parkId: ParkId;
   icon: LucideIcon;
   estimate?: StopEstimate;
-  /** The wait in the user's own order, shown beside an optimized one. */
-  previousWaitMinutes?: number | null;
-  /** Names the party members who are too short for the ride. */
-  warning?: string | null;
   isFirst: boolean;
   isLast: boolean;
-  onPress?: () => void;
   /** Makes the icon a checkbox. */
-  onToggleDone?: () => void;
+  onToggleDone?: (item: PlanItem) => void;
   trailing?: ReactNode;
 }
 
@@ -40,10 +34,19 @@ function breakTimeLabel(label: string): string {
   return label.replace(/\s*(\d+\D\d+)\s*/, '\n$1\n').trim();
 }
 
-/** One stop: its time, its icon on the line that joins the stops, and its expected wait. */
-export function TimelineRow(props: TimelineRowProps): ReactNode {
-  const { item, estimate, isFirst, isLast, onPress, onToggleDone, trailing } = props;
-  const { t } = useTranslation();
+/**
+ * One stop: its time, its icon on the line that joins the stops, and its expected wait. A tick
+ * shifts the time of every later stop, so the parts that do not show the time are memoized.
+ */
+export function TimelineRow({
+  item,
+  estimate,
+  previousWaitMinutes,
+  warning,
+  onPress,
+  trailing,
+  ...trackProps
+}: TimelineRowProps): ReactNode {
   const styles = useStyles();
   const { formatTimeOfDay } = useFormatters();
   const time = item.isFixedTime || !estimate ? item.time : estimate.time;
@@ -57,37 +60,50 @@ export function TimelineRow(props: TimelineRowProps): ReactNode {
         style={styles.time}>
         {time ? breakTimeLabel(formatTimeOfDay(time)) : ''}
       </Text>
-      <View style={styles.track}>
-        <View style={[styles.connector, isFirst && styles.hidden]} />
-        {onToggleDone ? (
-          <Touchable
-            role="checkbox"
-            aria-checked={item.isDone}
-            aria-label={t('planner.day.markDone', { name: item.title })}
-            style={styles.nodeTarget}
-            onPress={onToggleDone}>
-            <StopNode {...props} />
-          </Touchable>
-        ) : (
-          <StopNode {...props} />
-        )}
-        <View style={[styles.connector, isLast && styles.hidden]} />
-      </View>
-      {onPress ? (
-        <Touchable style={styles.details} onPress={onPress}>
-          <StopDetails {...props} />
-        </Touchable>
-      ) : (
-        <View accessible style={styles.details}>
-          <StopDetails {...props} />
-        </View>
-      )}
+      <StopTrack item={item} {...trackProps} />
+      <StopDetails
+        item={item}
+        status={estimate?.status}
+        waitMinutes={estimate?.waitMinutes}
+        previousWaitMinutes={previousWaitMinutes}
+        warning={warning}
+        onPress={onPress}
+      />
       {trailing}
     </View>
   );
 }
 
-function StopNode({ item, icon, parkId, onToggleDone }: TimelineRowProps): ReactNode {
+type StopTrackProps = Pick<
+  TimelineRowProps,
+  'item' | 'parkId' | 'icon' | 'isFirst' | 'isLast' | 'onToggleDone'
+>;
+
+const StopTrack = memo(function StopTrackView(props: StopTrackProps): ReactNode {
+  const { item, isFirst, isLast, onToggleDone } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.track}>
+      <View style={[styles.connector, isFirst && styles.hidden]} />
+      {onToggleDone ? (
+        <Touchable
+          role="checkbox"
+          aria-checked={item.isDone}
+          aria-label={t('planner.day.markDone', { name: item.title })}
+          style={styles.nodeTarget}
+          onPress={() => onToggleDone(item)}>
+          <StopNode {...props} />
+        </Touchable>
+      ) : (
+        <StopNode {...props} />
+      )}
+      <View style={[styles.connector, isLast && styles.hidden]} />
+    </View>
+  );
+});
+
+function StopNode({ item, icon, parkId, onToggleDone }: StopTrackProps): ReactNode {
   const styles = useStyles();
   const { tones } = useTheme();
   if (item.isDone) {
@@ -111,65 +127,6 @@ function StopNode({ item, icon, parkId, onToggleDone }: TimelineRowProps): React
       />
       {onToggleDone && <View style={styles.emptyMark} />}
     </View>
-  );
-}
-
-function StopDetails({
-  item,
-  estimate,
-  previousWaitMinutes,
-  warning,
-}: TimelineRowProps): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const status = estimate?.status ?? 'scheduled';
-  const minutes = status === 'scheduled' ? (estimate?.waitMinutes ?? null) : null;
-  const isForecastMissing =
-    estimate && status === 'scheduled' && item.kind === 'ride' && minutes === null;
-  const hasPreviousWait =
-    minutes !== null && typeof previousWaitMinutes === 'number' && previousWaitMinutes !== minutes;
-  const caption = joinCaption(
-    minutes === null && status === 'scheduled' && t(`planner.kinds.${item.kind}`),
-    isForecastMissing && t('planner.day.noForecast'),
-    hasPreviousWait && t('planner.optimized.was', { minutes: previousWaitMinutes }),
-    item.isFixedTime && t('planner.day.fixedTime'),
-    item.isDone && t('planner.day.done'),
-  );
-  return (
-    <>
-      <Text
-        variant="titleDense"
-        color={item.isDone ? 'textSecondary' : 'textPrimary'}
-        style={item.isDone && styles.doneTitle}>
-        {item.title}
-      </Text>
-      <View style={styles.captions}>
-        {minutes !== null && (
-          <Badge
-            tone={getWaitTone(minutes)}
-            label={t('planner.day.wait', { minutes })}
-            style={styles.badge}
-          />
-        )}
-        {status !== 'scheduled' && (
-          <Badge
-            tone={status === 'closed' ? 'neutral' : 'error'}
-            label={t(`planner.statuses.${status}`)}
-            style={styles.badge}
-          />
-        )}
-        {caption ? (
-          <Text variant="caption" color="textSecondary" style={styles.caption}>
-            {caption}
-          </Text>
-        ) : null}
-        {warning && !item.isDone ? (
-          <Text variant="caption" tone="warning" style={styles.caption}>
-            {warning}
-          </Text>
-        ) : null}
-      </View>
-    </>
   );
 }
 
@@ -200,22 +157,4 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
-  details: {
-    flex: 1,
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.sm,
-    paddingLeft: 2,
-  },
-  doneTitle: { textDecorationLine: 'line-through' },
-  captions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: 2,
-  },
-  badge: { minHeight: 22, paddingHorizontal: spacing.sm },
-  caption: { maxWidth: '100%' },
 }));
