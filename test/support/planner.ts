@@ -11,12 +11,14 @@ import { pressButton, pressByRole, renderApp } from '../renderApp';
 interface PlannerOptions {
   services?: TestServices;
   settings?: Partial<Settings>;
+  passAgeInDays?: number;
 }
 
 /** Launches the app with an active pass and `days`, on the Planner segment. */
 export async function openPlanner(days: TripDay[], options: PlannerOptions = {}) {
-  const entries = { ...createPassEntry(TEST_NOW), ...createTripEntries(days) };
-  const services = await renderApp({ ...options, entries });
+  const { passAgeInDays, ...launchOptions } = options;
+  const entries = { ...createPassEntry(TEST_NOW, passAgeInDays), ...createTripEntries(days) };
+  const services = await renderApp({ ...launchOptions, entries });
   await pressByRole('tab', 'Planner');
   await screen.findByRole('button', { name: 'Plan across parks' });
   return services;

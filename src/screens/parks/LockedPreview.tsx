@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { Title } from '../../components/Title';
+import { useEntitlement } from '../../hooks/useEntitlement';
 import { usePassProduct } from '../../hooks/usePassProduct';
 import { joinCaption } from '../../i18n/joinCaption';
 import type { ParksSegment } from '../../navigation/routes/parksRoutes';
@@ -29,6 +30,8 @@ export function LockedPreview({ segment }: { segment: ParksSegment }): ReactNode
   const price = usePassProduct().data?.displayPrice;
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_FULL_OFFER_HEIGHT;
+  // Someone whose plan was just locked needs the reason, not the offer's pitch.
+  const hasExpired = useEntitlement()?.state === 'expired';
   const Example = EXAMPLES[segment];
 
   return (
@@ -50,11 +53,11 @@ export function LockedPreview({ segment }: { segment: ParksSegment }): ReactNode
           variant={isCompact ? 'titleMedium' : 'titleLarge'}
           color="onBrandSurface"
           accentColor="highlight">
-          {t(`parks.locked.${segment}.title`)}
+          {t(hasExpired ? 'pass.expired.title' : `parks.locked.${segment}.title`)}
         </Title>
-        {!isCompact && (
+        {(hasExpired || !isCompact) && (
           <Text variant="bodySmall" color="onBrandSurfaceVariant">
-            {t(`parks.locked.${segment}.message`)}
+            {t(hasExpired ? 'pass.expired.message' : `parks.locked.${segment}.message`)}
           </Text>
         )}
         <Button

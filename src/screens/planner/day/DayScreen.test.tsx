@@ -214,5 +214,15 @@ test('the day closes when the pass expires', async () => {
 
   await act(async () => services.clock.advanceBy(31 * DAY_MS));
 
-  expect(await screen.findByText('Every park, one plan', { exact: false })).toBeOnTheScreen();
+  expect(await screen.findByText('Your plans are still saved', { exact: false })).toBeOnTheScreen();
+});
+
+test.each([
+  ['2027-03-16', 0],
+  ['2027-03-17', 1],
+  ['2027-03-18', 1],
+])('a pass that expires on March 17 gives the day %s %i warnings', async (date, warningCount) => {
+  await openDay({ ...TODAY, date }, { passAgeInDays: 29 });
+
+  expect(screen.queryAllByText(/^Your pass ends on Mar 17 at /)).toHaveLength(warningCount);
 });

@@ -35,6 +35,7 @@ import { DayTimeline } from './DayTimeline';
 import { EmptyDay } from './EmptyDay';
 import { EstimateNotes } from './EstimateNotes';
 import { ItemEditorSheet } from './ItemEditorSheet';
+import { PassExpiryBanner } from './PassExpiryBanner';
 import type { DayEstimateState } from './useDayEstimate';
 import { createDayPlanRequest, useDayEstimate } from './useDayEstimate';
 import { useUpdateDay } from './useUpdateDay';
@@ -126,6 +127,7 @@ function DayContent({
   return (
     <Screen isScrollable={false} header={header} footer={footer}>
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+        <PassExpiryBanner date={day.date} />
         {day.items.length === 0 ? (
           <EmptyDay day={day} onCustomize={editor.openSheet} />
         ) : (
