@@ -16,6 +16,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import type { ToastOptions } from './useToast';
 
+const HEADER_HEIGHT = 72;
 const INSTANT_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const toastConfig: ToastConfig = {
@@ -27,10 +28,10 @@ const toastConfig: ToastConfig = {
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const { tabBar } = useBottomInsets();
-  const safeAreaBottom = useSafeAreaInsets().bottom;
+  const safeArea = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const isMotionReduced = useReducedMotion();
-  const navigationBarHeight = Platform.OS === 'android' ? safeAreaBottom : 0;
+  const navigationBarHeight = Platform.OS === 'android' ? safeArea.bottom : 0;
   const keyboardInset = keyboardHeight > 0 ? keyboardHeight + navigationBarHeight : 0;
 
   // The library reads its offset only when a toast appears, and avoids the keyboard on iOS only.
@@ -40,6 +41,7 @@ export function ToastHost(): ReactNode {
         config={toastConfig}
         type="notice"
         position="bottom"
+        topOffset={safeArea.top + HEADER_HEIGHT}
         bottomOffset={0}
         avoidKeyboard={false}
         animationConfig={isMotionReduced ? INSTANT_ANIMATION : undefined}

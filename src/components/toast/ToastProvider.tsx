@@ -18,7 +18,7 @@ export function ToastProvider({ children }: ToastProviderProps): ReactNode {
   useEffect(() => {
     if (toast) {
       const visibilityTime = toast.action ? TOAST_WITH_ACTION_DURATION_MS : TOAST_DURATION_MS;
-      Toast.show({ type: 'notice', visibilityTime, props: { toast } });
+      Toast.show({ type: 'notice', position: toast.position, visibilityTime, props: { toast } });
     }
   }, [toast]);
 

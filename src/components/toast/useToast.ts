@@ -6,6 +6,8 @@ export const TOAST_WITH_ACTION_DURATION_MS = 6_000;
 export interface ToastOptions {
   message: string;
   isError?: boolean;
+  /** `top` is below the screen's header. The default, `bottom`, is above the tab bar. */
+  position?: 'top' | 'bottom';
   action?: { label: string; onPress: () => void };
 }
 

@@ -58,7 +58,12 @@ export function BreakdownScreen({ navigation, route }: PricesScreenProps<'Breakd
       return;
     }
     device.playHaptic('success');
-    showToast({ message: t(`prices.breakdown.${outcome}`), isError: outcome !== 'saved' });
+    // At the bottom, the toast would cover the shutter while the user scans the next item.
+    showToast({
+      message: t(`prices.breakdown.${outcome}`),
+      isError: outcome !== 'saved',
+      position: 'top',
+    });
     navigation.popToTop();
   }
 
@@ -74,7 +79,9 @@ export function BreakdownScreen({ navigation, route }: PricesScreenProps<'Breakd
             <IconButton
               icon={Pencil}
               label={t('prices.breakdown.editPrice')}
-              onPress={() => navigation.navigate('EnterPrice', { photoUri, initialPrice: tagPriceUsd })}
+              onPress={() =>
+                navigation.navigate('EnterPrice', { photoUri, initialPrice: tagPriceUsd })
+              }
             />
           }
           onBack={navigation.goBack}
