@@ -20,7 +20,7 @@ import { useParkedSpot } from './hooks/useParkedSpot';
 import { useParkHere } from './hooks/useParkHere';
 import { useRiskZones } from './hooks/useRiskZones';
 import { MapButton } from './map/MapButton';
-import { getPinCamera, getCloseUpCamera } from './map/mapCameras';
+import { getCloseUpCamera, getOverviewCamera, getPinCamera } from './map/mapCameras';
 import { MapLayout } from './map/MapLayout';
 import { MapLegend } from './map/MapLegend';
 import { RiskMap } from './map/RiskMap';
@@ -44,14 +44,23 @@ export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'
   const status = getParkingStatus(permission.status, location, riskZones);
 
   const openZone = useCallback(
-    (zoneId: string) => {
-      setIsZoneListOpen(false);
-      navigation.navigate('RiskZone', { zoneId });
-    },
+    (zoneId: string) => navigation.navigate('RiskZone', { zoneId }),
     [navigation],
   );
   const openZoneList = (): void => setIsZoneListOpen(true);
   const openSpot = (): void => navigation.navigate('ParkedSpot');
+
+  function selectListedZone(zoneId: string): void {
+    // With no fix and no map tiles, a named zone is the only way to bring the pin near the car.
+    const zone = riskZones.zones.find(({ id }) => id === zoneId);
+    if (zone && !fix && !spot) {
+      const [lat, lng] = zone.labelPoint;
+      restingCameraRef.current = null;
+      setCamera(getOverviewCamera({ lat, lng }, null));
+    }
+    setIsZoneListOpen(false);
+    openZone(zoneId);
+  }
 
   function openPin(reason: 'manual' | 'timeout', startFix: LocationFix | null = null): void {
     const pinCamera = startFix
@@ -117,7 +126,7 @@ export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'
       <ZoneListSheet
         isOpen={isZoneListOpen}
         fix={fix}
-        onSelect={openZone}
+        onSelect={selectListedZone}
         onClose={() => setIsZoneListOpen(false)}
       />
     </MapLayout>
