@@ -28,7 +28,7 @@ class FakeWebSocket {
   }
 }
 
-function subscribe() {
+function subscribeToWaits() {
   const session = { installId: 'install-1', signal: new AbortController().signal };
   const onWaits = jest.fn();
   const api = createHttpWaitsApi(createHttpClient('https://api.example', session));
@@ -60,7 +60,7 @@ afterEach(() => {
 });
 
 it('connects over TLS with the install id as the subprotocol', () => {
-  subscribe();
+  subscribeToWaits();
 
   expect(sockets).toMatchObject([
     { url: 'wss://api.example/waits/live?parkId=epcot', protocols: ['install-1'] },
@@ -68,7 +68,7 @@ it('connects over TLS with the install id as the subprotocol', () => {
 });
 
 it('skips a malformed message and delivers the next one', () => {
-  const { onWaits } = subscribe();
+  const { onWaits } = subscribeToWaits();
 
   receiveMessage('<html>');
   receiveMessage();
@@ -77,7 +77,7 @@ it('skips a malformed message and delivers the next one', () => {
 });
 
 it('doubles the reconnect delay up to its maximum', () => {
-  subscribe();
+  subscribeToWaits();
 
   const delaysMs = Array.from({ length: 6 }, measureReconnectDelay);
 
@@ -85,7 +85,7 @@ it('doubles the reconnect delay up to its maximum', () => {
 });
 
 it('resets the reconnect delay after a message', () => {
-  subscribe();
+  subscribeToWaits();
   measureReconnectDelay();
   measureReconnectDelay();
 
@@ -95,7 +95,7 @@ it('resets the reconnect delay after a message', () => {
 });
 
 it('replaces a socket that goes silent without closing', () => {
-  subscribe();
+  subscribeToWaits();
   receiveMessage();
 
   jest.advanceTimersByTime(151_000);
@@ -104,7 +104,7 @@ it('replaces a socket that goes silent without closing', () => {
 });
 
 it('stops reconnecting when unsubscribed', () => {
-  const { unsubscribe } = subscribe();
+  const { unsubscribe } = subscribeToWaits();
   sockets[0]!.onclose!();
 
   unsubscribe();
@@ -113,7 +113,7 @@ it('stops reconnecting when unsubscribed', () => {
 });
 
 it('closes a socket that finishes connecting after the unsubscription', () => {
-  subscribe().unsubscribe();
+  subscribeToWaits().unsubscribe();
   sockets[0]!.close.mockClear();
 
   sockets[0]!.onopen!();

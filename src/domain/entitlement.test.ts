@@ -132,7 +132,7 @@ describe('mergePurchases', () => {
 });
 
 describe('properties', () => {
-  const options = { seed: 30, numRuns: 500 };
+  const PROPERTY_OPTIONS = { seed: 30, numRuns: 500 };
   const daysArbitrary = fc.uniqueArray(fc.nat(400), { minLength: 1, maxLength: 12 });
   const purchasesArbitrary = fc
     .uniqueArray(fc.tuple(fc.nat(400), fc.constantFrom(...PURCHASE_STATUSES)), {
@@ -153,7 +153,7 @@ describe('properties', () => {
 
         expect(getExpiry(days.map(purchaseDay => createPurchase(purchaseDay)))).toBe(day * DAY_MS);
       }),
-      options,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -169,7 +169,7 @@ describe('properties', () => {
       fc.property(shuffledArbitrary, ([purchases, shuffledPurchases]) => {
         expect(computePassTerm(shuffledPurchases)).toEqual(computePassTerm(purchases));
       }),
-      options,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -180,7 +180,7 @@ describe('properties', () => {
 
         expect(addedTime).toBeGreaterThanOrEqual(30 * DAY_MS);
       }),
-      options,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -192,7 +192,7 @@ describe('properties', () => {
 
         expect(getExpiry(refundedPurchases)).toBeLessThanOrEqual(getExpiry(purchases));
       }),
-      options,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -209,7 +209,7 @@ describe('properties', () => {
           expect(new Set(twice.purchases)).toEqual(new Set(once.purchases));
         },
       ),
-      options,
+      PROPERTY_OPTIONS,
     );
   });
 });

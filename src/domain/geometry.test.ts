@@ -7,7 +7,7 @@ import {
   isPointInPolygon,
 } from './geometry';
 
-const propertyOptions = { seed: 20270111, numRuns: 500 };
+const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 500 };
 const coordinates = fc.record({
   lat: fc.double({ min: -89, max: 89, noNaN: true }),
   lng: fc.double({ min: -180, max: 180, noNaN: true }),
@@ -27,7 +27,7 @@ describe('getDistanceMeters', () => {
       fc.property(coordinates, coordinates, (first, second) => {
         expect(getDistanceMeters(first, second)).toBeCloseTo(getDistanceMeters(second, first), 0);
       }),
-      propertyOptions,
+      PROPERTY_OPTIONS,
     );
   });
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { FEE_RULE, parseNumberInput, PRICE_RULE, RATE_RULE } from './numberInput';
 
-const SEED = { seed: 1 };
+const PROPERTY_OPTIONS = { seed: 1 };
 
 describe('a price', () => {
   test.each([
@@ -59,7 +59,7 @@ describe('a price', () => {
           const value = cents / 100;
           expect(parseNumberInput(format(value), PRICE_RULE)).toEqual({ isValid: true, value });
         }),
-        SEED,
+        PROPERTY_OPTIONS,
       );
     },
   );
@@ -102,6 +102,6 @@ test('no text parses to a value outside the rule', () => {
       const result = parseNumberInput(text, PRICE_RULE);
       expect(!result.isValid || (result.value > 0 && result.value <= 100_000)).toBe(true);
     }),
-    { ...SEED, numRuns: 2000 },
+    { ...PROPERTY_OPTIONS, numRuns: 2000 },
   );
 });

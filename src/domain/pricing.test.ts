@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { applyDiscounts, calculateBreakdown, sumAmounts } from './pricing';
 
-const SEED = { seed: 1, numRuns: 500 };
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
 const BRAZIL = { currency: 'BRL', fxRate: 5, surchargePct: 3.5 };
 
 test.each([
@@ -86,7 +86,7 @@ describe('for any price, rate and fee', () => {
 
         expect(toCents(calculateInEuros(price, rate, fee).finalHome)).toBe(expectedCents);
       }),
-      SEED,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -97,7 +97,7 @@ describe('for any price, rate and fee', () => {
 
         expect(toCents(convertedHome) + toCents(feeHome)).toBe(toCents(finalHome));
       }),
-      SEED,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -110,7 +110,7 @@ describe('for any price, rate and fee', () => {
 
         expect(rows.reduce((total, row) => total + toCents(row), 0)).toBe(price);
       }),
-      SEED,
+      PROPERTY_OPTIONS,
     );
   });
 });

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { createRiskZone } from '../../dev/fakes/createRiskZone';
 import { createZoneChecker } from './riskZones';
 
-const propertyOptions = { seed: 20270111, numRuns: 500 };
+const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 500 };
 const center = { lat: 28.47, lng: -81.45 };
 
 // Points use even and zone edges use odd multiples of STEP, so no point is on a boundary.
@@ -63,7 +63,7 @@ test('the status is the highest level among the zones that contain the point', (
 
       expect(createZoneChecker(squares.map(toZone))(toCoordinates(point)).status).toBe(expected);
     }),
-    propertyOptions,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -72,7 +72,7 @@ test('a point within the inscribed circle of a concave zone is flagged', () => {
     fc.property(starPolygon, turn, (polygon, turns) => {
       expect(getStatus(polygon, getOffset(0.0017, turns))).toBe('high');
     }),
-    propertyOptions,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -81,7 +81,7 @@ test('a point beyond the circumscribed circle of a concave zone is unflagged', (
     fc.property(starPolygon, turn, (polygon, turns) => {
       expect(getStatus(polygon, getOffset(0.0101, turns))).toBe('unflagged');
     }),
-    propertyOptions,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -93,7 +93,7 @@ test('the winding and the first vertex do not change the status', () => {
 
       expect(getStatus(reordered, point)).toBe(getStatus(polygon, point));
     }),
-    propertyOptions,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -104,6 +104,6 @@ test('every vertex of a zone is flagged', () => {
 
       expect(getStatus(polygon, { lat, lng })).toBe('high');
     }),
-    propertyOptions,
+    PROPERTY_OPTIONS,
   );
 });

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { pressButton, pressByRole, renderApp } from '../renderApp';
-import { findRow, takePhoto } from '../support/priceActions';
+import { findRow, takePhoto } from '../support/prices';
 
 test('in the UK with an override of 0, a scan of 10.00 costs 10.65 × rate and has no fee row', async () => {
   const services = await renderApp({

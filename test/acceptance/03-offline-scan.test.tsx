@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../createTestServices';
 import { createRateEntry } from '../fixtures/scanRecords';
 import { renderApp } from '../renderApp';
-import { pressKeys, takePhoto } from '../support/priceActions';
+import { pressKeys, takePhoto } from '../support/prices';
 
 test('a scan while offline offers manual entry and shows the time of the cached rate', async () => {
   const services = createTestServices();

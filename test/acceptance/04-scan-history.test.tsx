@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, renderApp } from '../renderApp';
-import { findRow, openBreakdown, saveBreakdown } from '../support/priceActions';
+import { findRow, openBreakdown, saveBreakdown } from '../support/prices';
 
 test('after saving two scans and deleting one, the total equals the remaining one', async () => {
   await renderApp({ tab: 'Prices' });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../createTestServices';
 import { renderApp } from '../renderApp';
-import { findRow, openBreakdown } from '../support/priceActions';
+import { findRow, openBreakdown } from '../support/prices';
 
 test('with the camera denied, the scanner explains why and manual entry works', async () => {
   const services = createTestServices();

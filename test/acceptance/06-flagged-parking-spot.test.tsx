@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_POSITIONS } from '../../dev/fakes/samplePositions';
 import { pressButton } from '../renderApp';
-import { renderParking } from '../support/renderParking';
+import { openParking } from '../support/parking';
 
 test('parking inside a high zone shows its badge and opens the checklist', async () => {
-  await renderParking({ position: SAMPLE_POSITIONS.highZone });
+  await openParking({ position: SAMPLE_POSITIONS.highZone });
 
   await pressButton('I parked here');
 

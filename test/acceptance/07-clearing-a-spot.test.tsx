@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../renderApp';
 import { setUpLongTimeouts } from '../support/longTimeouts';
-import { renderParking } from '../support/renderParking';
+import { openParking } from '../support/parking';
 
 setUpLongTimeouts();
 
 test('clearing the spot removes its marker from the map', async () => {
-  await renderParking({ spot: {} });
+  await openParking({ spot: {} });
   await pressButton('Your parked car');
 
   await pressButton('Clear spot');

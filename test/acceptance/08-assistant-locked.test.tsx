@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressByRole, renderApp } from '../renderApp';
-import { findRow, openBreakdown } from '../support/priceActions';
+import { findRow, openBreakdown } from '../support/prices';
 
 test('without a pass, the assistant is a preview that leads to Pass, and the scanner and map work', async () => {
   await renderApp();

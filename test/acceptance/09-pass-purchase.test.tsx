@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressButton, renderApp, restartApp } from '../renderApp';
-import { pressStoreButton } from '../support/pressStoreButton';
+import { pressStoreButton } from '../support/pass';
 
-test('9. Pass purchase: active for 30 days after a restart, then expired without renewal', async () => {
+test('a bought pass is active after a restart, and expires on day 31 without renewal', async () => {
   const services = await renderApp({ tab: 'Settings' });
   await pressButton(/^Trip Pass,/);
   await pressStoreButton('Get Trip Pass · R$49.90');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Settings } from '../../src/domain/settings';
 import type { TestServices } from '../createTestServices';
 import { TEST_NOW } from '../createTestServices';
@@ -40,4 +40,14 @@ export function typeQuestion(text: string) {
 export async function sendQuestion(text: string) {
   typeQuestion(text);
   await pressButton('Send');
+}
+
+/** Sends a quick prompt whose answer the test streams by hand. */
+export async function startPausedAnswer(options?: ParksOptions) {
+  const services = await openAssistant(options);
+  services.apis.assistant.isPaused = true;
+  await pressButton('Shortest waits now');
+  const stream = services.apis.assistant.streams[0]!;
+  act(stream.sendStart);
+  return { services, stream };
 }

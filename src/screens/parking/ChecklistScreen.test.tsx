@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_POSITIONS } from '../../../dev/fakes/samplePositions';
 import { pressButton, pressByRole } from '../../../test/renderApp';
-import { getStoredSpot, renderParking } from '../../../test/support/renderParking';
+import { getStoredSpot, openParking } from '../../../test/support/parking';
 
 async function openChecklist() {
-  const services = await renderParking({ position: SAMPLE_POSITIONS.highZone });
+  const services = await openParking({ position: SAMPLE_POSITIONS.highZone });
   await pressButton('I parked here');
   return services;
 }
@@ -70,7 +70,7 @@ test('a photo that cannot be saved is reported', async () => {
 });
 
 test('a failed write is reported, and the spot stays on screen', async () => {
-  const { storage } = await renderParking({ position: SAMPLE_POSITIONS.highZone });
+  const { storage } = await openParking({ position: SAMPLE_POSITIONS.highZone });
   storage.shouldFailWrites = true;
 
   await pressButton('I parked here');

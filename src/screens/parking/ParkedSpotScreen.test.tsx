@@ -4,12 +4,12 @@ import { SAMPLE_POSITIONS } from '../../../dev/fakes/samplePositions';
 import { SAVED_SPOT } from '../../../test/fixtures/parkedSpot';
 import { pressButton } from '../../../test/renderApp';
 import { setUpLongTimeouts } from '../../../test/support/longTimeouts';
-import { getStoredSpot, renderParking } from '../../../test/support/renderParking';
+import { getStoredSpot, openParking } from '../../../test/support/parking';
 
 const spotWithPhoto = { photoFileName: 'row.jpg' };
 
 async function openSpot(options = {}) {
-  const services = await renderParking({ spot: {}, ...options });
+  const services = await openParking({ spot: {}, ...options });
   await pressButton('Your parked car');
   return services;
 }
@@ -50,7 +50,7 @@ test('the distance is hidden without location', async () => {
 });
 
 test('the photo is resolved in the current container directory', async () => {
-  const { photos } = await renderParking({ spot: spotWithPhoto });
+  const { photos } = await openParking({ spot: spotWithPhoto });
   photos.getUri = fileName => `file:///container-after-update/${fileName}`;
 
   await pressButton('Your parked car');

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { SAMPLE_POSITIONS } from '../../../dev/fakes/samplePositions';
 import { SAVED_SPOT } from '../../../test/fixtures/parkedSpot';
 import { pressButton } from '../../../test/renderApp';
-import { getStoredSpot, renderParking } from '../../../test/support/renderParking';
+import { getStoredSpot, openParking } from '../../../test/support/parking';
 
 const { highZone, elevatedZone, unflagged } = SAMPLE_POSITIONS;
 
@@ -11,7 +11,7 @@ test.each([
   [elevatedZone, 'Flagged area – elevated'],
   [unflagged, 'Not in a flagged area'],
 ])('moving the map to %j shows "%s"', async (center, expectedBadge) => {
-  const { map } = await renderParking({ permission: 'denied' });
+  const { map } = await openParking({ permission: 'denied' });
   await pressButton('Pin by hand');
 
   act(() => map.panTo(center));
@@ -20,7 +20,7 @@ test.each([
 });
 
 test('saving stores the centre of the map and opens the checklist', async () => {
-  const services = await renderParking({ permission: 'denied' });
+  const services = await openParking({ permission: 'denied' });
   await pressButton('Pin by hand');
   act(() => services.map.panTo(elevatedZone));
 
@@ -34,7 +34,7 @@ test('saving stores the centre of the map and opens the checklist', async () => 
 });
 
 test('going back keeps the spot that the pin was to replace', async () => {
-  const services = await renderParking({ permission: 'denied', spot: {} });
+  const services = await openParking({ permission: 'denied', spot: {} });
   await pressButton('Pin by hand');
   await pressButton('Replace spot');
 
@@ -44,7 +44,7 @@ test('going back keeps the spot that the pin was to replace', async () => {
 });
 
 test('adjusting an imprecise spot moves it and keeps the rest', async () => {
-  const services = await renderParking({ spot: { accuracyM: 150 } });
+  const services = await openParking({ spot: { accuracyM: 150 } });
   await pressButton('Your parked car');
   await pressButton('Adjust');
   act(() => services.map.panTo(unflagged));

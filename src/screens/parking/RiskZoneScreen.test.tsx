@@ -3,10 +3,10 @@ import { createRiskZone } from '../../../dev/fakes/createRiskZone';
 import { SAMPLE_POSITIONS } from '../../../dev/fakes/samplePositions';
 import { createTestServices } from '../../../test/createTestServices';
 import { pressButton, pressByRole } from '../../../test/renderApp';
-import { renderParking } from '../../../test/support/renderParking';
+import { openParking } from '../../../test/support/parking';
 
 async function openZone(zoneId, services = createTestServices()) {
-  const { map } = await renderParking({ services });
+  const { map } = await openParking({ services });
   await screen.findAllByRole('button', { name: /Flagged area –/ });
   await act(async () => map.props.polygons.find(({ id }) => id === zoneId).onPress());
   return services;
@@ -41,7 +41,7 @@ test('a source opens its page', async () => {
 test('a zone without sources says so', async () => {
   const services = createTestServices();
   services.apis.zones.result = [createRiskZone(SAMPLE_POSITIONS.unflagged)];
-  await renderParking({ services });
+  await openParking({ services });
 
   await pressButton('Test lots, Flagged area – high');
 
@@ -49,7 +49,7 @@ test('a zone without sources says so', async () => {
 });
 
 test('a zone opens from the list', async () => {
-  await renderParking({ position: SAMPLE_POSITIONS.elevatedZone });
+  await openParking({ position: SAMPLE_POSITIONS.elevatedZone });
   await pressButton('Flagged areas');
 
   await pressButton('Calypso Cay Way, Kissimmee');
@@ -58,7 +58,7 @@ test('a zone opens from the list', async () => {
 });
 
 test('the list is ordered by the distance to each outline', async () => {
-  await renderParking({ position: SAMPLE_POSITIONS.elevatedZone });
+  await openParking({ position: SAMPLE_POSITIONS.elevatedZone });
 
   await pressButton('Flagged areas');
 
@@ -68,7 +68,7 @@ test('the list is ordered by the distance to each outline', async () => {
 });
 
 test('the levels differ in outline as well as colour', async () => {
-  const { map } = await renderParking();
+  const { map } = await openParking();
 
   const isDashedById = Object.fromEntries(
     map.props.polygons.map(({ id, isDashed }) => [id, isDashed]),

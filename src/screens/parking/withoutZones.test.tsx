@@ -1,19 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_POSITIONS } from '../../../dev/fakes/samplePositions';
 import { pressButton } from '../../../test/renderApp';
-import { renderParking } from '../../../test/support/renderParking';
+import { openParking } from '../../../test/support/parking';
 
 // The fake API serves the bundled list, so this empties both sources.
 jest.mock('../../generated/zones.json', () => []);
 
 test('the map says that the zones are unavailable', async () => {
-  await renderParking({ position: SAMPLE_POSITIONS.unflagged });
+  await openParking({ position: SAMPLE_POSITIONS.unflagged });
 
   expect(screen.getByText('Risk zones unavailable')).toBeVisible();
 });
 
 test('a saved spot is not called unflagged', async () => {
-  await renderParking({ position: SAMPLE_POSITIONS.unflagged });
+  await openParking({ position: SAMPLE_POSITIONS.unflagged });
 
   await pressButton('I parked here');
 

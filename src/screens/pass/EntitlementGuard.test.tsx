@@ -5,9 +5,9 @@ import { createConversationEntries } from '../../../test/fixtures/parks';
 import { createPassEntry } from '../../../test/fixtures/purchases';
 import { createDay, createTripEntries } from '../../../test/fixtures/trips';
 import { pressButton, pressByRole, renderApp } from '../../../test/renderApp';
-import { pressStoreButton } from '../../../test/support/pressStoreButton';
-import { findRow, openBreakdown } from '../../../test/support/priceActions';
-import { renderParking } from '../../../test/support/renderParking';
+import { openParking } from '../../../test/support/parking';
+import { pressStoreButton } from '../../../test/support/pass';
+import { findRow, openBreakdown } from '../../../test/support/prices';
 
 const UNLOCK_LABEL = /^See Trip Pass/;
 
@@ -57,7 +57,7 @@ describe('with a store that throws', () => {
   });
 
   test('a parked spot can be saved', async () => {
-    await renderParking({
+    await openParking({
       services: createServicesWithoutStore(),
       position: SAMPLE_POSITIONS.highZone,
     });

@@ -3,7 +3,7 @@ import { createTestServices, TEST_NOW } from '../../../test/createTestServices';
 import type { FakeStoreBehavior } from '../../../test/FakePassStore';
 import { createPassEntry } from '../../../test/fixtures/purchases';
 import { pressButton, renderApp } from '../../../test/renderApp';
-import { pressStoreButton } from '../../../test/support/pressStoreButton';
+import { pressStoreButton } from '../../../test/support/pass';
 
 const BUY_LABEL = 'Get Trip Pass · R$49.90';
 const EXTEND_LABEL = 'Add 30 days · R$49.90';

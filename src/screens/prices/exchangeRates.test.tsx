@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createTestServices, TEST_NOW } from '../../../test/createTestServices';
 import { createRateEntry } from '../../../test/fixtures/scanRecords';
 import { pressButton, renderApp, restartApp } from '../../../test/renderApp';
-import { findRow, openBreakdown, pressKeys, takePhoto } from '../../../test/support/priceActions';
+import { findRow, openBreakdown, pressKeys, takePhoto } from '../../../test/support/prices';
 import { MINUTE_MS } from '../../domain/duration';
 
 function createAgedRateEntry(ageMinutes) {

@@ -131,12 +131,12 @@ describe('Clear all data', () => {
 
   test('removes the photos', async () => {
     const { photos } = await openSettings();
-    const removeAll = jest.spyOn(photos, 'removeAll');
+    photos.savedNames.add('tag.jpg');
 
     await confirmClearing();
     await findOnboarding();
 
-    expect(removeAll).toHaveBeenCalledTimes(1);
+    expect(photos.savedNames.size).toBe(0);
   });
 
   test('cancels requests in flight', async () => {
@@ -186,12 +186,21 @@ test('the privacy policy opens offline', async () => {
 describe('credits', () => {
   test('a data source opens its page', async () => {
     const { device } = await openSettings();
-    const openUrl = jest.spyOn(device, 'openUrl');
 
     await pressButton('Credits and licenses');
     await pressByRole('link', /OpenStreetMap/);
 
-    expect(openUrl).toHaveBeenCalledWith('https://www.openstreetmap.org/copyright');
+    expect(device.openedUrls).toEqual(['https://www.openstreetmap.org/copyright']);
+  });
+
+  test('a link that no app handles is reported', async () => {
+    const { device } = await openSettings();
+    device.openUrl = () => Promise.reject(new Error('No installed app handles the URL'));
+    await pressButton('Credits and licenses');
+
+    await pressByRole('link', /OpenStreetMap/);
+
+    expect(await screen.findByText('Couldn’t open the link.')).toBeOnTheScreen();
   });
 
   test('a font shows its licence text', async () => {

@@ -3,7 +3,7 @@ import { createRiskZone } from '../../../../dev/fakes/createRiskZone';
 import { SAMPLE_POSITIONS } from '../../../../dev/fakes/samplePositions';
 import { createTestServices } from '../../../../test/createTestServices';
 import { pressButton, restartApp } from '../../../../test/renderApp';
-import { renderParking } from '../../../../test/support/renderParking';
+import { openParking } from '../../../../test/support/parking';
 import { ApiError } from '../../../api/ApiError';
 import { DAY_MS } from '../../../domain/duration';
 
@@ -13,7 +13,7 @@ const HIGH_RISK_TITLE = 'You’re in a high-risk area';
 async function renderWithServerZone() {
   const services = createTestServices();
   services.apis.zones.result = [createRiskZone(SAMPLE_POSITIONS.unflagged)];
-  return renderParking({ services, position: SAMPLE_POSITIONS.unflagged });
+  return openParking({ services, position: SAMPLE_POSITIONS.unflagged });
 }
 
 test('the server list replaces the bundled one', async () => {
@@ -43,7 +43,7 @@ test('a first launch offline flags a spot from the bundled list', async () => {
   const services = createTestServices();
   services.onlineState.setValue(false);
   services.apis.zones.result = new ApiError('network');
-  await renderParking({ services, position: SAMPLE_POSITIONS.highZone });
+  await openParking({ services, position: SAMPLE_POSITIONS.highZone });
 
   await pressButton('I parked here');
 

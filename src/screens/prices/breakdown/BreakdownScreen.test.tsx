@@ -6,7 +6,7 @@ import {
   pressKeys,
   saveBreakdown,
   takePhoto,
-} from '../../../../test/support/priceActions';
+} from '../../../../test/support/prices';
 
 async function renderBreakdown(price, settings = {}) {
   const services = await renderApp({ tab: 'Prices', settings });

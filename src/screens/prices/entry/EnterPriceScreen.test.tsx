@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createTestServices } from '../../../../test/createTestServices';
 import { pressButton, renderApp } from '../../../../test/renderApp';
-import { pressKeys } from '../../../../test/support/priceActions';
+import { pressKeys } from '../../../../test/support/prices';
 
 async function openKeypad(services = createTestServices()) {
   await renderApp({ services, tab: 'Prices' });

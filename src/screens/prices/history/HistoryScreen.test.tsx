@@ -3,7 +3,7 @@ import { createTestServices, TEST_NOW } from '../../../../test/createTestService
 import { createScanEntries, createScanRecord } from '../../../../test/fixtures/scanRecords';
 import { pressButton, renderApp, restartApp } from '../../../../test/renderApp';
 import { setUpLongTimeouts } from '../../../../test/support/longTimeouts';
-import { findRow, openBreakdown, saveBreakdown } from '../../../../test/support/priceActions';
+import { findRow, openBreakdown, saveBreakdown } from '../../../../test/support/prices';
 
 const CAP = createScanRecord({ imageFileName: 'cap.jpg' });
 const EURO_MUG = createScanRecord({
@@ -16,7 +16,7 @@ const EURO_MUG = createScanRecord({
 
 const runTimeouts = setUpLongTimeouts();
 
-async function renderHistory(scans, settings = {}) {
+async function openHistory(scans, settings = {}) {
   const services = createTestServices();
   services.photos.savedNames.add('cap.jpg');
   await renderApp({ services, settings, tab: 'Prices', entries: createScanEntries(scans) });
@@ -28,19 +28,19 @@ const listRows = () => screen.getAllByRole('button', { name: /\$\d+\.\d\d · / }
 
 describe('the list', () => {
   test('explains itself when empty', async () => {
-    await renderHistory([]);
+    await openHistory([]);
 
     expect(await screen.findByRole('heading', { name: 'Nothing saved yet' })).toBeOnTheScreen();
   });
 
   test('starts with the newest record', async () => {
-    await renderHistory([CAP, EURO_MUG]);
+    await openHistory([CAP, EURO_MUG]);
 
     expect(listRows()[0]).toHaveTextContent(/^Mug/);
   });
 
   test('has one total per currency', async () => {
-    await renderHistory([CAP, EURO_MUG]);
+    await openHistory([CAP, EURO_MUG]);
 
     expect(await findRow('Trip total · 2 items, €18.87 + R$110.23')).toBeOnTheScreen();
   });
@@ -74,13 +74,13 @@ describe('the customs allowance', () => {
     ['BR', 1065, '$65.00 over'],
     ['GB', 21.3, '£373.17 left'],
   ])('of %s after %d USD reads %s', async (homeCountry, subtotalUsd, expectedText) => {
-    await renderHistory([createScanRecord({ subtotalUsd })], { homeCountry });
+    await openHistory([createScanRecord({ subtotalUsd })], { homeCountry });
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test('is hidden for a country without a figure', async () => {
-    await renderHistory([CAP], { homeCountry: 'PE' });
+    await openHistory([CAP], { homeCountry: 'PE' });
     await findRow(/^Trip total/);
 
     expect(screen.queryByRole('progressbar')).toBeNull();
@@ -89,7 +89,7 @@ describe('the customs allowance', () => {
 
 describe('editing', () => {
   test('recalculates with the rate and fee of the record, and survives a restart', async () => {
-    const services = await renderHistory([createScanRecord({ fxRate: 4, surchargePct: 0 })]);
+    const services = await openHistory([createScanRecord({ fxRate: 4, surchargePct: 0 })]);
     await pressButton(/Baseball cap/);
 
     await userEvent.paste(screen.getByLabelText('Tag price'), '10,00');
@@ -101,7 +101,7 @@ describe('editing', () => {
   });
 
   test('changes the label', async () => {
-    await renderHistory([CAP]);
+    await openHistory([CAP]);
     await pressButton(/Baseball cap/);
 
     await userEvent.paste(screen.getByLabelText('Label'), ' Red cap ');
@@ -111,7 +111,7 @@ describe('editing', () => {
   });
 
   test('keeps typed text when closing is cancelled', async () => {
-    await renderHistory([CAP]);
+    await openHistory([CAP]);
     await pressButton(/Baseball cap/);
     await userEvent.paste(screen.getByLabelText('Tag price'), '25');
 
@@ -124,7 +124,7 @@ describe('editing', () => {
 
 describe('deleting', () => {
   async function openCapEditor() {
-    const services = await renderHistory([CAP]);
+    const services = await openHistory([CAP]);
     await pressButton(/Baseball cap/);
     await screen.findByRole('button', { name: 'Delete' });
     return services;
@@ -151,7 +151,7 @@ describe('deleting', () => {
   });
 
   test('everything removes the tag photos and no other', async () => {
-    const { photos } = await renderHistory([CAP, EURO_MUG]);
+    const { photos } = await openHistory([CAP, EURO_MUG]);
     photos.savedNames.add('parking.jpg');
 
     await pressButton('Clear all');
@@ -171,7 +171,7 @@ describe('5,000 records', () => {
   );
 
   test('open with the full total and only a window of rows', async () => {
-    await renderHistory(scans);
+    await openHistory(scans);
 
     expect(await findRow('Trip total · 5,000 items, R$551,150.00')).toBeOnTheScreen();
     expect(listRows().length).toBeLessThan(100);

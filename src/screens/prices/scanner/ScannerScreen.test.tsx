@@ -1,16 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../../../../test/createTestServices';
 import { pressButton, pressByRole, renderApp } from '../../../../test/renderApp';
-import {
-  findRow,
-  pressKeys,
-  saveBreakdown,
-  takePhoto,
-} from '../../../../test/support/priceActions';
+import { findRow, pressKeys, saveBreakdown, takePhoto } from '../../../../test/support/prices';
 
-async function scanTag(ocrBehaviour = {}) {
+async function scanTag(ocrBehavior = {}) {
   const services = await renderApp({ tab: 'Prices' });
-  Object.assign(services.apis.ocr, ocrBehaviour);
+  Object.assign(services.apis.ocr, ocrBehavior);
   await takePhoto();
   return services;
 }
@@ -49,8 +44,8 @@ describe('recognition', () => {
     [{ errorCode: 'timeout' }, 'Reading the tag took too long'],
     [{ errorCode: 'rate_limited' }, 'The scanner isn’t available right now'],
     [{ errorCode: 'ocr_busy' }, 'The scanner isn’t available right now'],
-  ])('%j opens the keypad with its reason', async (ocrBehaviour, expectedMessage) => {
-    await scanTag(ocrBehaviour);
+  ])('%j opens the keypad with its reason', async (ocrBehavior, expectedMessage) => {
+    await scanTag(ocrBehavior);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Enter price' })).toBeOnTheScreen();
@@ -100,7 +95,7 @@ describe('recognition', () => {
 });
 
 describe('the camera', () => {
-  async function renderScanner(arrangeServices = () => {}) {
+  async function openScanner(arrangeServices = () => {}) {
     const services = createTestServices();
     arrangeServices(services);
     return renderApp({ services, tab: 'Prices' });
@@ -111,7 +106,7 @@ describe('the camera', () => {
     ['on another tab', () => pressByRole('tab', 'Settings')],
     ['in the background', services => act(async () => services.foregroundState.setValue(false))],
   ])('and its torch are off %s', async (_situation, hideScanner) => {
-    const services = await renderScanner();
+    const services = await openScanner();
     await pressByRole('switch', 'Torch');
     expect(services.camera).toMatchObject({ isActive: true, isTorchOn: true });
 
@@ -121,7 +116,7 @@ describe('the camera', () => {
   });
 
   test('starts once the permission is granted', async () => {
-    const services = await renderScanner(({ permissions }) =>
+    const services = await openScanner(({ permissions }) =>
       permissions.setStatus('camera', 'undetermined'),
     );
 
@@ -131,7 +126,7 @@ describe('the camera', () => {
   });
 
   test('offers the system settings when it is denied', async () => {
-    const services = await renderScanner(({ permissions }) =>
+    const services = await openScanner(({ permissions }) =>
       permissions.setStatus('camera', 'denied'),
     );
 
@@ -141,14 +136,14 @@ describe('the camera', () => {
   });
 
   test('offers manual entry when it is absent', async () => {
-    await renderScanner(({ camera }) => Object.assign(camera, { isAvailable: false }));
+    await openScanner(({ camera }) => Object.assign(camera, { isAvailable: false }));
 
     expect(await screen.findByRole('heading', { name: 'No camera available' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Enter manually' })).toBeOnTheScreen();
   });
 
   test('reports a failed capture', async () => {
-    await renderScanner(({ camera }) => Object.assign(camera, { captureError: new Error('busy') }));
+    await openScanner(({ camera }) => Object.assign(camera, { captureError: new Error('busy') }));
 
     await takePhoto();
 

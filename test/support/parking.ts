@@ -19,7 +19,7 @@ interface ParkingOptions {
 }
 
 /** Launches the app on the Parking tab, and resolves once its buttons are on screen. */
-export async function renderParking({
+export async function openParking({
   services = createTestServices(),
   position,
   permission = 'granted',
