@@ -13,7 +13,6 @@ const iconColors = {
   floating: 'textPrimary',
   primary: 'onPrimary',
   tonal: 'onPrimaryContainer',
-  inverse: 'onInverseSurface',
   plain: 'textSecondary',
 } satisfies Record<string, ColorToken>;
 
@@ -66,7 +65,6 @@ const useStyles = createUseStyles(({ colors }) => ({
   },
   primary: { backgroundColor: colors.primary },
   tonal: { backgroundColor: colors.primaryContainer },
-  inverse: { backgroundColor: colors.inverseSurface },
   plain: {},
   disabled: { opacity: 0.4 },
 }));

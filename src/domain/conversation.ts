@@ -123,7 +123,7 @@ export function splitByNames(
 ): { text: string; isName: boolean }[] {
   const patterns = names
     .filter(Boolean)
-    .sort((a, b) => b.length - a.length)
+    .sort((first, second) => second.length - first.length)
     .map(name => name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
   const segments = patterns.length > 0 ? text.split(new RegExp(`(${patterns.join('|')})`)) : [text];
   return segments.map((segment, index) => ({ text: segment, isName: index % 2 === 1 }));

@@ -65,7 +65,7 @@ function extendExpiry(expiresAt: number, purchasedAt: number): number {
 export function computePassTerm(purchases: PassPurchase[]): PassTerm | null {
   return deduplicatePurchases(purchases)
     .filter(isPaid)
-    .sort((left, right) => left.purchasedAt - right.purchasedAt)
+    .sort((first, second) => first.purchasedAt - second.purchasedAt)
     .reduce<PassTerm | null>(
       (term, { productId, transactionId, purchasedAt }) => ({
         productId,

@@ -60,7 +60,9 @@ export function getPartyEligibility(
   }
   const shortMembers = party.filter(member => getEligibility(limits, member) === 'tooShort');
   if (shortMembers.length > 0) {
-    const ages = [...new Set(shortMembers.map(member => member.age))].sort((a, b) => a - b);
+    const ages = [...new Set(shortMembers.map(member => member.age))].sort(
+      (first, second) => first - second,
+    );
     return { status: 'tooShort', ages };
   }
   return party.every(member => getEligibility(limits, member) === 'eligible')

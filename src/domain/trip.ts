@@ -58,8 +58,8 @@ function moveElement<Element>(list: readonly Element[], from: number, to: number
 
 /** Adds `day`, unless the trip is full or already has that day or its date. */
 export function addDay(trip: Trip, day: TripDay): Trip {
-  const isTaken = trip.some(other => other.id === day.id || other.date === day.date);
-  return isTaken || trip.length >= MAX_DAY_COUNT ? trip : sortDays([...trip, day]);
+  const isOccupied = trip.some(other => other.id === day.id || other.date === day.date);
+  return isOccupied || trip.length >= MAX_DAY_COUNT ? trip : sortDays([...trip, day]);
 }
 
 export function removeDay(trip: Trip, dayId: string): Trip {
@@ -107,8 +107,8 @@ export function listMovedFixedDays(trip: Trip, assignments: readonly DayAssignme
 
 /** Returns the first date from `firstDate` on that has no day. */
 export function findFreeDate(trip: Trip, firstDate: string): string {
-  const isTaken = trip.some(day => day.date === firstDate);
-  return isTaken ? findFreeDate(trip, addDays(firstDate, 1)) : firstDate;
+  const isOccupied = trip.some(day => day.date === firstDate);
+  return isOccupied ? findFreeDate(trip, addDays(firstDate, 1)) : firstDate;
 }
 
 export function createPlanItem(

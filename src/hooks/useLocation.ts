@@ -19,8 +19,8 @@ export interface LocationState {
 const INITIAL_STATE: LocationState = { fix: null, lastKnownFix: null, isUnavailable: false };
 
 /**
- * Watches the device's position while the permission is granted, the calling screen
- * is focused and the app is in the foreground. It never prompts for the permission.
+ * Watches the device's position while the permission is granted, the calling screen is focused and
+ * the app is in the foreground. It never prompts for the permission.
  */
 export function useLocation(): LocationState {
   const { clock, location } = useServices();

@@ -63,7 +63,7 @@ export function createConversationStore({
       getMessageRecordId({ conversationId, index: startIndex + offset }),
     );
     const messages = await records.readRecords(messageRecordType, ids);
-    return messages.map(failIfUnfinished).sort((a, b) => a.index - b.index);
+    return messages.map(failIfUnfinished).sort((first, second) => first.index - second.index);
   }
 
   function writeMessages(messages: readonly Message[]): void {

@@ -17,7 +17,7 @@ export async function waitForFreshFix(
   if (signal?.aborted) {
     return null;
   }
-  let stopWaiting: (() => void) | undefined;
+  let releaseResources: (() => void) | undefined;
   const fix = await new Promise<LocationFix | null>(resolve => {
     const resolveWithoutFix = (): void => resolve(null);
     const timer = setTimeout(resolveWithoutFix, FIX_TIMEOUT_MS);
@@ -27,12 +27,12 @@ export async function waitForFreshFix(
         resolve(update);
       }
     });
-    stopWaiting = () => {
+    releaseResources = () => {
       clearTimeout(timer);
       signal?.removeEventListener('abort', resolveWithoutFix);
       unsubscribe();
     };
   });
-  stopWaiting?.();
+  releaseResources?.();
   return fix;
 }

@@ -32,7 +32,7 @@ export function MessageList(): ReactNode {
   }, [newestId, isLimited]);
 
   // When the newest item outgrows the list, its start stays in view: an answer's recommendation.
-  const revealStart = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
+  const scrollToItemStart = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
     const offset = nativeEvent.layout.height + spacing.xs - viewportHeight.current;
     if (isFollowingNewest.current && viewportHeight.current > 0 && offset > 0) {
       listRef.current?.scrollToOffset({ offset, animated: false });
@@ -43,11 +43,11 @@ export function MessageList(): ReactNode {
     ({ item, index }) => (
       <MessageRow
         message={item}
-        onLayout={index === 0 && !isLimited ? revealStart : undefined}
+        onLayout={index === 0 && !isLimited ? scrollToItemStart : undefined}
         onReport={setReportedAnswer}
       />
     ),
-    [isLimited, revealStart],
+    [isLimited, scrollToItemStart],
   );
 
   return (
@@ -65,7 +65,7 @@ export function MessageList(): ReactNode {
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           isLimited ? (
-            <View style={styles.row} onLayout={revealStart}>
+            <View style={styles.row} onLayout={scrollToItemStart}>
               <DailyLimitCard />
             </View>
           ) : null

@@ -25,7 +25,7 @@ export function useQuickPrompts(): QuickPrompt[] {
   const { t } = useTranslation();
   const childAges = [...new Set(useSetting('partyAges'))].filter(age => age <= MAX_PROMPT_AGE);
   const agePrompts = childAges
-    .sort((a, b) => a - b)
+    .sort((first, second) => first - second)
     .map(age => ({
       icon: Baby,
       text: t('assistant.prompts.age.text', { count: age }),

@@ -27,7 +27,7 @@ import { SpotStatistics } from './components/SpotStatistics';
 import { useDistanceFormat } from './hooks/useDistanceFormat';
 import { useParkedSpot } from './hooks/useParkedSpot';
 import { useRiskZones } from './hooks/useRiskZones';
-import { useClearSpot, useWalkBack } from './hooks/useSpotActions';
+import { useClearSpot, useOpenDirections } from './hooks/useSpotActions';
 import { getCloseUpCamera } from './map/mapCameras';
 
 export function ParkedSpotScreen({ navigation }: ParkingScreenProps<'ParkedSpot'>): ReactNode {
@@ -35,7 +35,7 @@ export function ParkedSpotScreen({ navigation }: ParkingScreenProps<'ParkedSpot'
   const { spot } = useParkedSpot();
   const { checkZone } = useRiskZones();
   const { formatLength } = useDistanceFormat();
-  const walkBack = useWalkBack();
+  const openDirections = useOpenDirections();
   const clearSpot = useClearSpot();
   const [isNoteOpen, setIsNoteOpen] = useState(false);
 
@@ -51,7 +51,7 @@ export function ParkedSpotScreen({ navigation }: ParkingScreenProps<'ParkedSpot'
   const adjustPin = (): void =>
     navigation.navigate('PinSpot', { reason: 'adjust', camera: getCloseUpCamera(spot) });
 
-  function clearAndLeave(): void {
+  function clearSpotAndClose(): void {
     navigation.popTo('ParkingMap');
     void clearSpot();
   }
@@ -63,12 +63,12 @@ export function ParkedSpotScreen({ navigation }: ParkingScreenProps<'ParkedSpot'
           <Button
             label={t('parking.actions.clearSpot')}
             variant="destructiveTonal"
-            onPress={clearAndLeave}
+            onPress={clearSpotAndClose}
           />
           <Button
             label={t('parking.actions.walkBack')}
             icon={Footprints}
-            onPress={() => walkBack(spot)}
+            onPress={() => openDirections(spot)}
           />
         </ButtonRow>
       }>

@@ -17,8 +17,8 @@ import { ZoneListSheet } from './components/ZoneListSheet';
 import { getParkingStatus } from './getParkingStatus';
 import { useOverviewCamera } from './hooks/useOverviewCamera';
 import { useParkedSpot } from './hooks/useParkedSpot';
-import { useParkHere } from './hooks/useParkHere';
 import { useRiskZones } from './hooks/useRiskZones';
+import { useSaveCurrentPosition } from './hooks/useSaveCurrentPosition';
 import { MapButton } from './map/MapButton';
 import { getCloseUpCamera, getOverviewCamera, getPinCamera } from './map/mapCameras';
 import { MapLayout } from './map/MapLayout';
@@ -33,9 +33,9 @@ export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'
   const riskZones = useRiskZones();
   const { status: spotStatus, spot, loadSpot } = useParkedSpot();
   const [camera, setCamera] = useOverviewCamera(spot, fix);
-  const restingCameraRef = useRef<MapCamera | null>(null);
+  const idleCameraRef = useRef<MapCamera | null>(null);
   const [isZoneListOpen, setIsZoneListOpen] = useState(false);
-  const { isLocating, parkHere } = useParkHere({
+  const { isLocating, saveCurrentPosition } = useSaveCurrentPosition({
     onSaved: () => navigation.navigate('Checklist'),
     onTimeout: () => openPin('timeout', lastKnownFix),
   });
@@ -55,7 +55,7 @@ export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'
     const zone = riskZones.zones.find(({ id }) => id === zoneId);
     if (zone && !fix && !spot) {
       const [lat, lng] = zone.labelPoint;
-      restingCameraRef.current = null;
+      idleCameraRef.current = null;
       setCamera(getOverviewCamera({ lat, lng }, null));
     }
     setIsZoneListOpen(false);
@@ -65,7 +65,7 @@ export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'
   function openPin(reason: 'manual' | 'timeout', startFix: LocationFix | null = null): void {
     const pinCamera = startFix
       ? getCloseUpCamera(startFix)
-      : getPinCamera(restingCameraRef.current ?? camera);
+      : getPinCamera(idleCameraRef.current ?? camera);
     navigation.navigate('PinSpot', { reason, camera: pinCamera });
   }
 
@@ -82,7 +82,7 @@ export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'
           user={fix}
           onZonePress={openZone}
           onSpotPress={openSpot}
-          onCameraIdle={restingCamera => (restingCameraRef.current = restingCamera)}
+          onCameraIdle={idleCamera => (idleCameraRef.current = idleCamera)}
         />
       )}
       mapButtons={
@@ -109,8 +109,8 @@ export function ParkingMapScreen({ navigation }: ParkingScreenProps<'ParkingMap'
             <ParkingActions
               spot={spot}
               isLocating={isLocating}
-              onParkHere={parkHere}
-              onPinByHand={() => openPin('manual')}
+              onSaveCurrentPosition={saveCurrentPosition}
+              onOpenPin={() => openPin('manual')}
             />
           )}
         </>

@@ -5,10 +5,10 @@ import { useRecentTimes } from './useRecentTimes';
 /** Returns where `rate` came from: "Updated 09:00", "Rate from 18:40" or "Set by you". */
 export function useRateOrigin(rate: ExchangeRate): string {
   const { t } = useTranslation();
-  const { formatMoment } = useRecentTimes();
+  const { formatRecentTime } = useRecentTimes();
   if (!rate.fetchedAt) {
     return t('prices.rate.manual');
   }
-  const time = formatMoment(rate.fetchedAt);
+  const time = formatRecentTime(rate.fetchedAt);
   return t(rate.source === 'cached' ? 'prices.rate.cached' : 'prices.rate.updated', { time });
 }

@@ -8,7 +8,7 @@ export interface RecentTimes {
   /** "Today", "Yesterday", or "Sunday, March 14" */
   formatDay: (time: Date) => string;
   /** "09:00", "yesterday, 18:40", or "Mar 14, 18:40" */
-  formatMoment: (time: Date) => string;
+  formatRecentTime: (time: Date) => string;
 }
 
 function countDaysBetween(earlier: Date, later: Date): number {
@@ -40,7 +40,7 @@ export function useRecentTimes(): RecentTimes {
           });
       }
     },
-    formatMoment: time => {
+    formatRecentTime: time => {
       switch (countDaysBetween(time, now)) {
         case 0:
           return formatTime(time);

@@ -21,7 +21,7 @@ export function TripSection(): ReactNode {
   const styles = useStyles();
   const ages = useSetting('partyAges');
   const isNarrowScreen = useIsNarrowScreen();
-  const showsAges = ages.length > 0 && ages.length <= MAX_VISIBLE_AGE_COUNT && !isNarrowScreen;
+  const areAgesVisible = ages.length > 0 && ages.length <= MAX_VISIBLE_AGE_COUNT && !isNarrowScreen;
   const summary =
     ages.length === 0
       ? t('settings.party.addAges')
@@ -34,9 +34,9 @@ export function TripSection(): ReactNode {
         <SettingsRow
           icon={Users}
           title={t('settings.party.title')}
-          value={showsAges ? undefined : summary}
+          value={areAgesVisible ? undefined : summary}
           trailing={
-            showsAges && (
+            areAgesVisible && (
               <View style={styles.ages}>
                 {ages.map((age, index) => (
                   <View key={index} style={styles.age}>

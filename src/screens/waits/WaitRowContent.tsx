@@ -37,8 +37,8 @@ export function WaitRowContent(props: WaitRowContentProps): ReactNode {
         <Text variant="titleSmall" color={status === 'operating' ? 'textPrimary' : 'textSecondary'}>
           {name}
         </Text>
-        <View style={styles.facts}>
-          <Facts {...props} />
+        <View style={styles.details}>
+          <AttractionDetails {...props} />
         </View>
       </View>
       <WaitBadge status={status} waitMinutes={waitMinutes} />
@@ -46,7 +46,7 @@ export function WaitRowContent(props: WaitRowContentProps): ReactNode {
   );
 }
 
-function Facts({
+function AttractionDetails({
   status,
   waitMinutes,
   nextShowTime,
@@ -88,5 +88,5 @@ function Caption({ text }: { text: string }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 13 },
   texts: { flex: 1, gap: 5 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 2 },
 });

@@ -43,7 +43,7 @@ function ParkWaitsView({ parkId }: { parkId: ParkId }): ReactNode {
   const [filter, setFilter] = useState<WaitFilter>('all');
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refreshOnRequest(): Promise<void> {
+  async function refreshManually(): Promise<void> {
     setIsRefreshing(true);
     if (!(await refreshWaits())) {
       showToast({ isError: true, message: t('waits.unavailable.refreshFailed') });
@@ -70,7 +70,7 @@ function ParkWaitsView({ parkId }: { parkId: ParkId }): ReactNode {
         filter={filter}
         isRefreshing={isRefreshing}
         onChangeFilter={setFilter}
-        onRefresh={refreshOnRequest}
+        onRefresh={refreshManually}
       />
     );
   }
@@ -88,7 +88,7 @@ function ParkWaitsView({ parkId }: { parkId: ParkId }): ReactNode {
           icon={RefreshCw}
           label={t('common.tryAgain')}
           isLoading={isRefreshing}
-          onPress={refreshOnRequest}
+          onPress={refreshManually}
         />
         <Button
           variant="text"

@@ -11,30 +11,30 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { ConfirmationSheet } from '../../../components/sheet/ConfirmationSheet';
 import type { ParkedSpot } from '../../../domain/parkedSpot';
 import { usePermission } from '../../../hooks/usePermission';
-import { useWalkBack } from '../hooks/useSpotActions';
+import { useOpenDirections } from '../hooks/useSpotActions';
 
 export interface ParkingActionsProps {
   spot: ParkedSpot | null;
   isLocating: boolean;
-  onParkHere: () => void;
-  onPinByHand: () => void;
+  onSaveCurrentPosition: () => void;
+  onOpenPin: () => void;
 }
 
 /** The drawer's two buttons. Saving a spot over another one asks first. */
 export function ParkingActions({
   spot,
   isLocating,
-  onParkHere,
-  onPinByHand,
+  onSaveCurrentPosition,
+  onOpenPin,
 }: ParkingActionsProps): ReactNode {
   const { t } = useTranslation();
   const { status, openSettings } = usePermission('location');
-  const walkBack = useWalkBack();
+  const openDirections = useOpenDirections();
   const [isConfirming, setIsConfirming] = useState(false);
   const isDenied = status === 'denied';
   const saveAction = isDenied
-    ? { label: t('parking.actions.pinByHand'), icon: MapPin, onPress: onPinByHand }
-    : { label: t('parking.actions.parkHere'), icon: CarFront, onPress: onParkHere };
+    ? { label: t('parking.actions.pinByHand'), icon: MapPin, onPress: onOpenPin }
+    : { label: t('parking.actions.parkHere'), icon: CarFront, onPress: onSaveCurrentPosition };
 
   function confirmReplacement(): void {
     setIsConfirming(false);
@@ -49,7 +49,7 @@ export function ParkingActions({
             style={styles.button}
             label={t('parking.actions.walkBack')}
             icon={Footprints}
-            onPress={() => walkBack(spot)}
+            onPress={() => openDirections(spot)}
           />
           <Button
             style={styles.button}
@@ -66,7 +66,7 @@ export function ParkingActions({
             style={styles.button}
             label={isDenied ? t('common.openSettings') : t('parking.actions.pinByHand')}
             variant="outlined"
-            onPress={isDenied ? openSettings : onPinByHand}
+            onPress={isDenied ? openSettings : onOpenPin}
           />
         </ButtonRow>
       )}

@@ -6,7 +6,7 @@ import type { Coordinates } from '../../../domain/geometry';
 import { useParkedSpot } from './useParkedSpot';
 
 /** Returns a function that opens walking directions in the phone's maps app. */
-export function useWalkBack(): (spot: Coordinates) => void {
+export function useOpenDirections(): (spot: Coordinates) => void {
   const { t } = useTranslation();
   const { map } = useServices();
   const showToast = useToast();

@@ -10,7 +10,7 @@ import { useTheme } from '../../../theme/useTheme';
 import { useRiskZones } from '../hooks/useRiskZones';
 import { CAR_PIN_ANCHOR, CarPin, UserDot, ZoneLabel } from './MapSymbols';
 import { useMapPalette } from './useMapPalette';
-import { placeZoneLabels } from './zoneLabels';
+import { layOutZoneLabels } from './zoneLabels';
 import { addOpacity, getZoneStyle } from './zoneStyles';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -45,8 +45,8 @@ export function RiskMap({
   const theme = useTheme();
   const palette = useMapPalette();
   const { zones } = useRiskZones();
-  const [restingCamera, setRestingCamera] = useState(mapProps.camera);
-  const hasLabelText = restingCamera.zoom >= MIN_LABEL_TEXT_ZOOM;
+  const [idleCamera, setIdleCamera] = useState(mapProps.camera);
+  const hasLabelText = idleCamera.zoom >= MIN_LABEL_TEXT_ZOOM;
 
   const polygons = useMemo(
     () =>
@@ -76,7 +76,7 @@ export function RiskMap({
     [hasLabelText, theme, t],
   );
 
-  const labels = onZonePress ? placeZoneLabels(zones, restingCamera, { user, spot }) : [];
+  const labels = onZonePress ? layOutZoneLabels(zones, idleCamera, { user, spot }) : [];
   const markers = labels.map(({ zone, position }): MapMarker => ({
     id: `zone/${zone.id}`,
     position,
@@ -117,7 +117,7 @@ export function RiskMap({
     }));
 
   function handleCameraIdle(camera: MapCamera): void {
-    setRestingCamera(camera);
+    setIdleCamera(camera);
     onCameraIdle?.(camera);
   }
 

@@ -1,5 +1,5 @@
 import { createRiskZone } from '../../../../dev/fakes/createRiskZone';
-import { placeZoneLabels } from './zoneLabels';
+import { layOutZoneLabels } from './zoneLabels';
 
 const center = { lat: 28.47, lng: -81.45 };
 // One point is 4.2 m at this zoom, so a label needs 202 m of space and moves by 235 m.
@@ -11,7 +11,7 @@ function createSmallZone(degreesNorth, level = 'high') {
 }
 
 function getLabeledZones(zones, markers = noMarkers) {
-  return placeZoneLabels(zones, camera, markers).map(({ zone }) => zone);
+  return layOutZoneLabels(zones, camera, markers).map(({ zone }) => zone);
 }
 
 test('a high zone keeps its label where two labels would overlap', () => {
@@ -24,7 +24,7 @@ test.each([
   ['north of the user', { user: center, spot: null }, 28.4721],
   ['south of the pin', { user: null, spot: center }, 28.4679],
 ])('a covered label moves %s', (_, markers, expectedLatitude) => {
-  const [label] = placeZoneLabels([createRiskZone(center, {}, 0.005)], camera, markers);
+  const [label] = layOutZoneLabels([createRiskZone(center, {}, 0.005)], camera, markers);
 
   expect(label.position.lat).toBeCloseTo(expectedLatitude, 4);
 });

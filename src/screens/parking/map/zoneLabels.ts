@@ -14,7 +14,7 @@ const LABEL_OFFSETS = [0, 56, -56];
 const PIN_HEAD_OFFSET = 36;
 const METERS_PER_DEGREE_OF_LATITUDE = 111_195;
 
-export interface PlacedLabel {
+export interface PositionedLabel {
   zone: RiskZone;
   position: Coordinates;
 }
@@ -30,37 +30,37 @@ function sortZonesByLabelDistance(zones: readonly RiskZone[], origin: Coordinate
     .map(({ zone }) => zone);
 }
 
-/** Places labels in the zones near the camera, clear of each other, the user and the spot. */
-export function placeZoneLabels(
+/** Positions labels in the zones near the camera, without overlapping another marker. */
+export function layOutZoneLabels(
   zones: readonly RiskZone[],
   camera: MapCamera,
   { user, spot }: Record<'user' | 'spot', Coordinates | null>,
-): PlacedLabel[] {
+): PositionedLabel[] {
   const metersPerPoint = getMetersPerPoint(camera);
   const moveNorth = ({ lat, lng }: Coordinates, points: number): Coordinates => ({
     lat: lat + (points * metersPerPoint) / METERS_PER_DEGREE_OF_LATITUDE,
     lng,
   });
-  const takenPositions = [user, spot, spot && moveNorth(spot, PIN_HEAD_OFFSET)].filter(
+  const occupiedPositions = [user, spot, spot && moveNorth(spot, PIN_HEAD_OFFSET)].filter(
     position => position !== null,
   );
-  const isClear = (position: Coordinates): boolean =>
-    takenPositions.every(
-      taken => getDistanceMeters(taken, position) >= MIN_MARKER_SPACING * metersPerPoint,
+  const hasNoOverlap = (position: Coordinates): boolean =>
+    occupiedPositions.every(
+      occupied => getDistanceMeters(occupied, position) >= MIN_MARKER_SPACING * metersPerPoint,
     );
 
   const nearestZones = sortZonesByLabelDistance(zones, camera.center).slice(0, MAX_LABEL_COUNT);
   const zonesByPriority = (['high', 'elevated'] as const).flatMap(level =>
     nearestZones.filter(zone => zone.level === level),
   );
-  const labels: PlacedLabel[] = [];
+  const labels: PositionedLabel[] = [];
   for (const zone of zonesByPriority) {
     const position = LABEL_OFFSETS.map(offset => moveNorth(getLabelPosition(zone), offset))
-      .filter(isClear)
+      .filter(hasNoOverlap)
       .find(createPolygonPredicate(zone.polygon, zone.holes));
     if (position) {
       labels.push({ zone, position });
-      takenPositions.push(position);
+      occupiedPositions.push(position);
     }
   }
   return labels;

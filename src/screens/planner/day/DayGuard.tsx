@@ -16,10 +16,14 @@ export interface DayGuardProps {
 /** Renders a screen of one day, and leaves it when the day is deleted or the pass expires. */
 export function DayGuard({ dayId, renderDay }: DayGuardProps): ReactNode {
   const day = useTripDay(dayId);
-  return <EntitlementGuard fallback={<Exit />}>{day ? renderDay(day) : <Exit />}</EntitlementGuard>;
+  return (
+    <EntitlementGuard fallback={<PopToTop />}>
+      {day ? renderDay(day) : <PopToTop />}
+    </EntitlementGuard>
+  );
 }
 
-function Exit(): ReactNode {
+function PopToTop(): ReactNode {
   const navigation = useNavigation<NativeStackNavigationProp<PlannerParamList>>();
   useEffect(() => navigation.popToTop(), [navigation]);
   return <Screen>{null}</Screen>;

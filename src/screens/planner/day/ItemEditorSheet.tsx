@@ -99,7 +99,7 @@ export function ItemEditorSheet({
     }
   }
 
-  const isTitleErrorShown = titleError === 'tooLong' || (titleError !== null && isSubmitted);
+  const isTitleErrorVisible = titleError === 'tooLong' || (titleError !== null && isSubmitted);
   const footer = (
     <ButtonRow>
       {index !== -1 && (
@@ -128,7 +128,7 @@ export function ItemEditorSheet({
           autoFocus={initialTitle === ''}
           suffix={`${countTitleLength(draft.title)}/${MAX_TITLE_LENGTH}`}
           errorMessage={
-            isTitleErrorShown
+            isTitleErrorVisible
               ? t(`planner.editor.errors.${titleError}`, { limit: MAX_TITLE_LENGTH })
               : null
           }

@@ -58,7 +58,7 @@ export function ProposeTripSheet({ isOpen, onClose }: ProposeTripSheetProps): Re
     onClose();
   }
 
-  function findProblem(): string | null {
+  function findValidationMessage(): string | null {
     if (dates.length > MAX_DAY_COUNT) {
       return t('planner.limits.days', { limit: MAX_DAY_COUNT });
     }
@@ -67,11 +67,14 @@ export function ProposeTripSheet({ isOpen, onClose }: ProposeTripSheetProps): Re
       : null;
   }
 
-  const problem = findProblem();
+  const validationMessage = findValidationMessage();
   const footer = (
     <>
-      <Text isCentered variant="bodySmall" color={problem ? 'textWarning' : 'textSecondary'}>
-        {problem ??
+      <Text
+        isCentered
+        variant="bodySmall"
+        color={validationMessage ? 'textWarning' : 'textSecondary'}>
+        {validationMessage ??
           joinCaption(
             t('planner.trip.dayCount', { count: dates.length }),
             t('planner.propose.parkCount', { count: days.length }),
@@ -80,7 +83,7 @@ export function ProposeTripSheet({ isOpen, onClose }: ProposeTripSheetProps): Re
       <Button
         icon={Sparkles}
         label={t('planner.propose.submit')}
-        isDisabled={problem !== null || days.length === 0}
+        isDisabled={validationMessage !== null || days.length === 0}
         isLoading={isPending}
         onPress={() =>
           startRequest(

@@ -41,7 +41,7 @@ interface Draft {
 /** Edits or deletes a saved price, and asks before it drops a change. */
 export function EditScanSheet({ scan, onClose }: EditScanSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMoment } = useRecentTimes();
+  const { formatRecentTime } = useRecentTimes();
   const [draft, setDraft] = useState<Draft | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -58,7 +58,7 @@ export function EditScanSheet({ scan, onClose }: EditScanSheetProps): ReactNode 
         title={t('prices.editor.title')}
         caption={
           scan
-            ? t('prices.editor.savedAt', { time: formatMoment(new Date(scan.createdAt)) })
+            ? t('prices.editor.savedAt', { time: formatRecentTime(new Date(scan.createdAt)) })
             : undefined
         }
         onClose={draft ? () => setIsConfirmingDiscard(true) : closeEditor}>

@@ -30,12 +30,12 @@ export interface MemberCardProps {
   /** The member's position in the party, from 1. */
   position: number;
   /** Shows an error also in a field that the user has not left yet. */
-  showsAllErrors: boolean;
+  areAllErrorsVisible: boolean;
 }
 
 /** One person's age and, for a child, an optional height. */
 export function MemberCard(props: MemberCardProps): ReactNode {
-  const { draft, member, position, showsAllErrors } = props;
+  const { draft, member, position, areAllErrorsVisible } = props;
   const { t } = useTranslation();
   const [isAgeBlurred, setIsAgeBlurred] = useState(false);
 
@@ -65,7 +65,7 @@ export function MemberCard(props: MemberCardProps): ReactNode {
           />
         </View>
       </View>
-      {member.age === null && (isAgeBlurred || showsAllErrors) && (
+      {member.age === null && (isAgeBlurred || areAllErrorsVisible) && (
         <FieldError message={t('settings.party.ageError', { max: AGE_RULE.max })} />
       )}
       {member.isChild && <HeightRow {...props} />}
@@ -73,13 +73,13 @@ export function MemberCard(props: MemberCardProps): ReactNode {
   );
 }
 
-function HeightRow({ draft, member, position, showsAllErrors }: MemberCardProps): ReactNode {
+function HeightRow({ draft, member, position, areAllErrorsVisible }: MemberCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const unit = useSetting('heightUnit');
   const [isFocused, setIsFocused] = useState(false);
   const { typography } = useTheme();
-  const showsError = isHeightInvalid(member) && (!isFocused || showsAllErrors);
+  const isErrorVisible = isHeightInvalid(member) && (!isFocused || areAllErrorsVisible);
   const otherUnit = unit === 'cm' ? 'in' : 'cm';
   const unitSymbol = t(`settings.party.unitSymbols.${unit}`);
   const otherUnitSymbol = t(`settings.party.unitSymbols.${otherUnit}`);
@@ -108,7 +108,7 @@ function HeightRow({ draft, member, position, showsAllErrors }: MemberCardProps)
           suffix={unitSymbol + conversion}
           value={member.heightText}
           errorMessage={
-            showsError
+            isErrorVisible
               ? t('settings.party.heightError', { ...HEIGHT_RANGES[unit], unit: unitSymbol })
               : null
           }

@@ -31,12 +31,12 @@ export function PartyScreen(): ReactNode {
   const showToast = useToast();
   const heightUnit = useSetting('heightUnit');
   const draft = usePartyDraft();
-  const [showsAllErrors, setShowsAllErrors] = useState(false);
+  const [areAllErrorsVisible, setAreAllErrorsVisible] = useState(false);
   const { members } = draft;
   const closeScreen = (): void => navigation.goBack();
 
   usePreventRemove(!draft.isValid, () => {
-    setShowsAllErrors(true);
+    setAreAllErrorsVisible(true);
     showToast({ message: t('settings.party.fixErrors'), isError: true });
   });
 
@@ -72,7 +72,7 @@ export function PartyScreen(): ReactNode {
           draft={draft}
           member={member}
           position={index + 1}
-          showsAllErrors={showsAllErrors}
+          areAllErrorsVisible={areAllErrorsVisible}
         />
       ))}
       {members.length < MAX_PARTY_SIZE ? (

@@ -4,15 +4,15 @@ import { useFreshFix } from '../../../hooks/useLocation';
 import { usePermission } from '../../../hooks/usePermission';
 import { useSaveSpot } from './useSaveSpot';
 
-export interface ParkHereCallbacks {
+export interface SaveCallbacks {
   onSaved: () => void;
   onTimeout: () => void;
 }
 
 /** Saves a fresh fix as the spot, asking for the permission first. Leaving the screen cancels it. */
-export function useParkHere(callbacks: ParkHereCallbacks): {
+export function useSaveCurrentPosition(callbacks: SaveCallbacks): {
   isLocating: boolean;
-  parkHere: () => Promise<void>;
+  saveCurrentPosition: () => Promise<void>;
 } {
   const { requestPermission } = usePermission('location');
   const getFreshFix = useFreshFix();
@@ -39,7 +39,7 @@ export function useParkHere(callbacks: ParkHereCallbacks): {
     }
   }
 
-  async function parkHere(): Promise<void> {
+  async function saveCurrentPosition(): Promise<void> {
     if (attemptRef.current) {
       return;
     }
@@ -53,5 +53,5 @@ export function useParkHere(callbacks: ParkHereCallbacks): {
     setIsLocating(false);
   }
 
-  return { isLocating, parkHere };
+  return { isLocating, saveCurrentPosition };
 }
