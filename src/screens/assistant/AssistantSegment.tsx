@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { RetryButton } from '../../components/RetryButton';
 import { useIsOnline } from '../../hooks/useDeviceState';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { spacing } from '../../theme/tokens';
@@ -33,14 +33,7 @@ export function AssistantSegment(): ReactNode {
           icon={CircleAlert}
           tone="error"
           title={t('assistant.loadFailed')}
-          action={
-            <Button
-              isSmall
-              variant="outlined"
-              label={t('common.retry')}
-              onPress={loadConversation}
-            />
-          }
+          action={<RetryButton onRetry={loadConversation} />}
         />
       </View>
     );

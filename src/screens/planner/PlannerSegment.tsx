@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { RetryButton } from '../../components/RetryButton';
 import { useToast } from '../../components/toast/useToast';
 import { MAX_DAY_COUNT } from '../../domain/trip';
 import { useTripState } from '../../hooks/useTrip';
@@ -38,21 +39,13 @@ export function PlannerSegment(): ReactNode {
     return null;
   }
   if (status === 'failed') {
-    const retryButton = (
-      <Button
-        isSmall
-        variant="outlined"
-        label={t('common.retry')}
-        onPress={() => void loadTrip()}
-      />
-    );
     return (
       <View style={styles.content}>
         <Banner
           icon={CircleAlert}
           tone="error"
           title={t('planner.loadFailed')}
-          action={retryButton}
+          action={<RetryButton onRetry={loadTrip} />}
         />
       </View>
     );

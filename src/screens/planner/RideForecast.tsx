@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Forecast } from '../../api/plannerApi';
-import { Button } from '../../components/Button';
+import { RetryButton } from '../../components/RetryButton';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useApis } from '../../context/SessionContext';
@@ -66,12 +66,7 @@ export function RideForecast({
         <Text variant="bodySmall" color="textSecondary" style={styles.message}>
           {t('planner.forecast.failed')}
         </Text>
-        <Button
-          isSmall
-          variant="outlined"
-          label={t('common.retry')}
-          onPress={() => void refetch()}
-        />
+        <RetryButton onRetry={refetch} />
       </View>
     );
   }

@@ -11,7 +11,7 @@ import { IconTile } from '../../../components/IconTile';
 import { ListItem } from '../../../components/ListItem';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { Text } from '../../../components/Text';
-import { useToast } from '../../../components/toast/useToast';
+import { useUndoToast } from '../../../components/toast/useUndoToast';
 import type { TripDay } from '../../../domain/trip';
 import { addDay, findFreeDate, planDateChange, removeDay } from '../../../domain/trip';
 import { useTripState } from '../../../hooks/useTrip';
@@ -32,7 +32,7 @@ export interface DayMenuProps {
 export function DayMenu({ day, isOpen, onClose }: DayMenuProps): ReactNode {
   const { t } = useTranslation();
   const getParkName = useParkName();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const { formatDayCaption, formatLongDate } = usePlannerFormatters();
   const trip = useTripState(state => state.trip);
   const updateTrip = useTripState(state => state.updateTrip);
@@ -56,10 +56,7 @@ export function DayMenu({ day, isOpen, onClose }: DayMenuProps): ReactNode {
     const restoreDay = (): void =>
       updateTrip(current => addDay(current, { ...day, date: findFreeDate(current, day.date) }));
     updateTrip(current => removeDay(current, day.id));
-    showToast({
-      message: t('planner.menu.deleted'),
-      action: { label: t('common.undo'), onPress: restoreDay },
-    });
+    showUndoToast({ message: t('planner.menu.deleted'), onUndo: restoreDay });
   }
 
   const titles = {

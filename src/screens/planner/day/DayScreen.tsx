@@ -13,6 +13,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { IconButton } from '../../../components/IconButton';
+import { RetryButton } from '../../../components/RetryButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useToast } from '../../../components/toast/useToast';
@@ -176,11 +177,12 @@ function EstimateBanner({ estimate, problem, retryEstimate }: DayEstimateState):
     return <Banner icon={WifiOff} title={t('common.offline')} message={t('planner.day.offline')} />;
   }
   if (problem === 'failed') {
-    const retryButton = (
-      <Button isSmall variant="outlined" label={t('common.retry')} onPress={retryEstimate} />
-    );
     return (
-      <Banner icon={CircleAlert} title={t('planner.day.estimateFailed')} action={retryButton} />
+      <Banner
+        icon={CircleAlert}
+        title={t('planner.day.estimateFailed')}
+        action={<RetryButton onRetry={retryEstimate} />}
+      />
     );
   }
   return (

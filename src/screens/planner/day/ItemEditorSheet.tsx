@@ -1,4 +1,3 @@
-import PencilOff from 'lucide-react-native/icons/pencil-off';
 import Pin from 'lucide-react-native/icons/pin';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
@@ -10,10 +9,11 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Icon } from '../../../components/Icon';
 import { SelectionRow } from '../../../components/SelectionRow';
-import { ConfirmationSheet } from '../../../components/sheet/ConfirmationSheet';
+import { DiscardChangesSheet } from '../../../components/sheet/DiscardChangesSheet';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { TextField } from '../../../components/TextField';
 import { useToast } from '../../../components/toast/useToast';
+import { useUndoToast } from '../../../components/toast/useUndoToast';
 import { useServices } from '../../../context/SessionContext';
 import type { ItemDraft } from '../../../domain/itemDraft';
 import { countTitleLength, findAttractionId, validateDraft } from '../../../domain/itemDraft';
@@ -47,6 +47,7 @@ export function ItemEditorSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const { uses24HourClock } = useServices().device;
   const { formatDayCaption } = usePlannerFormatters();
   const { entries, entriesById } = useCatalogEntries(day.parkId);
@@ -84,9 +85,9 @@ export function ItemEditorSheet({
     const restoreItem = (): void => updateDay(current => insertItem(current, item, index));
     updateDay(current => removeItem(current, item.id));
     onClose();
-    showToast({
+    showUndoToast({
       message: t('planner.editor.deleted', { name: item.title }),
-      action: { label: t('common.undo'), onPress: restoreItem },
+      onUndo: restoreItem,
     });
   }
 
@@ -152,14 +153,9 @@ export function ItemEditorSheet({
           />
         )}
       </Sheet>
-      <ConfirmationSheet
-        isDestructive
+      <DiscardChangesSheet
         isOpen={isOpen && isConfirmingDiscard}
-        icon={PencilOff}
-        title={t('planner.editor.discard.title')}
-        message={t('planner.editor.discard.message')}
-        confirmLabel={t('planner.editor.discard.confirm')}
-        cancelLabel={t('planner.editor.discard.cancel')}
+        message={t('planner.editor.discardMessage')}
         onConfirm={onClose}
         onCancel={() => setIsConfirmingDiscard(false)}
       />

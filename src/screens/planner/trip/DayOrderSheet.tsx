@@ -1,11 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DayOrder } from '../../../api/plannerApi';
 import { Button } from '../../../components/Button';
-import { Divider } from '../../../components/Divider';
+import { DividedList } from '../../../components/DividedList';
 import { SampleDataBadge } from '../../../components/SampleDataBadge';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { Text } from '../../../components/Text';
@@ -80,12 +79,11 @@ export function DayOrderSheet({
       caption={count > 0 ? t(`planner.dayOrder.${variant}.caption`, { count }) : undefined}
       footer={footer}>
       <View>
-        {rows.map((row, index) => (
-          <Fragment key={row.day.id}>
-            {index > 0 && <Divider />}
-            <SuggestedDay {...row} isLongTrip={isLongTrip} />
-          </Fragment>
-        ))}
+        <DividedList>
+          {rows.map(row => (
+            <SuggestedDay key={row.day.id} {...row} isLongTrip={isLongTrip} />
+          ))}
+        </DividedList>
       </View>
       <Text variant="caption" color="textSecondary">
         {t(

@@ -1,4 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
@@ -6,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { ConfirmationSheet } from '../../../components/sheet/ConfirmationSheet';
+import { DiscardChangesSheet } from '../../../components/sheet/DiscardChangesSheet';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { TextField } from '../../../components/TextField';
 import { useServices } from '../../../context/SessionContext';
@@ -72,14 +71,9 @@ export function EditScanSheet({ scan, onClose }: EditScanSheetProps): ReactNode 
           />
         )}
       </Sheet>
-      <ConfirmationSheet
-        isDestructive
+      <DiscardChangesSheet
         isOpen={isConfirmingDiscard}
-        icon={Pencil}
-        title={t('prices.editor.discardTitle')}
         message={t('prices.editor.discardMessage')}
-        confirmLabel={t('prices.editor.discard')}
-        cancelLabel={t('prices.editor.keepEditing')}
         onConfirm={closeEditor}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
