@@ -34,6 +34,7 @@ module.exports = {
     // `void` marks a promise that is deliberately not awaited.
     'no-void': 'off',
     'import/no-duplicates': 'error',
+    'import/consistent-type-specifier-style': ['error', 'prefer-top-level'],
   },
   overrides: [
     {
@@ -112,7 +113,10 @@ module.exports = {
     {
       files: [...testFiles, 'test/**'],
       env: { jest: true, node: true },
-      rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+      rules: {
+        '@typescript-eslint/no-non-null-assertion': 'off',
+        'jest/consistent-test-it': ['error', { fn: 'test', withinDescribe: 'test' }],
+      },
     },
   ],
 };

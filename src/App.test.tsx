@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../test/createTestServices';
 import { pressButton, renderApp } from '../test/renderApp';
 
-it('opens on the tabs once onboarded', async () => {
+test('opens on the tabs once onboarded', async () => {
   await renderApp();
 
   expect(screen.getByRole('tab', { name: 'Parks', selected: true })).toBeOnTheScreen();
 });
 
-it('offers a retry, not onboarding, when the storage cannot be read', async () => {
+test('offers a retry, not onboarding, when the storage cannot be read', async () => {
   const services = createTestServices();
   services.storage.shouldFailReads = true;
   await renderApp({ services });
@@ -19,13 +19,13 @@ it('offers a retry, not onboarding, when the storage cannot be read', async () =
   expect(await screen.findByRole('tab', { name: 'Parks' })).toBeOnTheScreen();
 });
 
-it('tells the user about an unreadable record', async () => {
+test('tells the user about an unreadable record', async () => {
   await renderApp({ entries: { settings: '{"version":1,"da' } });
 
   expect(await screen.findByText(/Some saved data couldn’t be opened/)).toBeOnTheScreen();
 });
 
-it('writes no defaults over unreadable settings at launch', async () => {
+test('writes no defaults over unreadable settings at launch', async () => {
   const { storage } = await renderApp({ entries: { settings: '{"version":1,"da' } });
 
   expect(storage.entries.get('settings')).toBe('{"version":1,"da');

@@ -16,7 +16,7 @@ jest.mock('react-native-webview', () => {
   throw new Error('react-native-webview was loaded at launch');
 });
 
-it('opens without loading the camera, map or web view libraries', async () => {
+test('opens without loading the camera, map or web view libraries', async () => {
   const services = Object.assign(createTestServices(), {
     camera: nativeCamera,
     map: createNativeMap(),

@@ -1,6 +1,6 @@
 import type { FakeClock } from '../dev/fakes/FakeClock';
 import { DAY_MS } from '../src/domain/duration';
-import { type PurchaseStatus } from '../src/domain/entitlement';
+import type { PurchaseStatus } from '../src/domain/entitlement';
 import type {
   PassProduct,
   PassStore,

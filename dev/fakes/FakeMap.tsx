@@ -1,4 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { Coordinates } from '../../src/domain/geometry';

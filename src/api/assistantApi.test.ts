@@ -56,7 +56,7 @@ async function readTexts(body: Uint8Array, splitOffsets: number[]) {
 
 beforeAll(() => Object.assign(globalThis, { XMLHttpRequest: FakeXmlHttpRequest }));
 
-it('posts the question as JSON with the install id', () => {
+test('posts the question as JSON with the install id', () => {
   const { request } = startAnswer();
 
   expect(request.url).toBe('https://api.example/assistant');
@@ -64,7 +64,7 @@ it('posts the question as JSON with the install id', () => {
   expect(JSON.parse(request.body!)).toEqual(REQUEST);
 });
 
-it('delivers each event before the body ends', () => {
+test('delivers each event before the body ends', () => {
   const { events, request } = startAnswer();
 
   request.receive(encodeEvent('start', { ...SOURCE, intent: 'dining', remainingMessageCount: 7 }));
@@ -76,7 +76,7 @@ it('delivers each event before the body ends', () => {
   ]);
 });
 
-it('keeps 待 intact at every split point', async () => {
+test('keeps 待 intact at every split point', async () => {
   const body = encodeAnswer(['待ち時間']);
 
   for (let offset = 0; offset <= body.length; offset += 1) {
@@ -84,7 +84,7 @@ it('keeps 待 intact at every split point', async () => {
   }
 });
 
-it('reads any texts unchanged, under any chunking and line ending', async () => {
+test('reads any texts unchanged, under any chunking and line ending', async () => {
   const text = fc.oneof(
     fc.string({ unit: 'binary' }),
     fc.constantFrom('\n\n', 'event: done\ndata: {}\n\n', '\r', ' ', '\u2028', '🎢'),
@@ -105,7 +105,7 @@ it('reads any texts unchanged, under any chunking and line ending', async () => 
   );
 });
 
-it('never reports a truncated body as complete', async () => {
+test('never reports a truncated body as complete', async () => {
   const body = encodeAnswer(['Start with ', 'Soarin’.']);
 
   for (let length = 0; length < body.length; length += 1) {
@@ -113,13 +113,13 @@ it('never reports a truncated body as complete', async () => {
   }
 });
 
-it('ignores an event that a later server adds', async () => {
+test('ignores an event that a later server adds', async () => {
   const body = Buffer.concat([Buffer.from(encodeEvent('map', {})), encodeAnswer(['Hello'])]);
 
   expect(await readTexts(body, [])).toEqual(['Hello']);
 });
 
-it.each([
+test.each([
   ['an error event', 200, encodeEvent('error', { code: 'model_failed' }), 'model_failed'],
   ['a malformed event', 200, 'event: delta\ndata: {"text":\n\n', 'invalid_response'],
   ['a Wi-Fi sign-in page', 200, '<html>\n\nSign in</html>', 'invalid_response'],
@@ -135,7 +135,7 @@ it.each([
   await expect(completion).rejects.toMatchObject({ code });
 });
 
-it('rejects when the connection drops', async () => {
+test('rejects when the connection drops', async () => {
   const { completion, request } = startAnswer();
 
   request.onerror!();
@@ -143,7 +143,7 @@ it('rejects when the connection drops', async () => {
   await expect(completion).rejects.toMatchObject({ code: 'network' });
 });
 
-it.each(['requestController', 'sessionController'] as const)(
+test.each(['requestController', 'sessionController'] as const)(
   'closes the connection when the %s aborts',
   async controllerName => {
     const answer = startAnswer();

@@ -27,7 +27,7 @@ afterEach(() => {
   server.close();
 });
 
-it('sends the install id', async () => {
+test('sends the install id', async () => {
   const client = await createClient(({ headers }, response) =>
     response.end(JSON.stringify({ country: headers['x-install-id'] })),
   );
@@ -35,7 +35,7 @@ it('sends the install id', async () => {
   expect(await client.sendRequest(request)).toEqual({ country: INSTALL_ID });
 });
 
-it.each([
+test.each([
   [200, '<html>Sign in to the hotel Wi-Fi</html>', 'invalid_response'],
   [200, '{"country":7}', 'invalid_response'],
   [502, 'Bad Gateway', 'invalid_response'],
@@ -46,13 +46,13 @@ it.each([
   await expect(client.sendRequest(request)).rejects.toMatchObject({ code: expectedCode });
 });
 
-it('rejects a dropped connection as a network error', async () => {
+test('rejects a dropped connection as a network error', async () => {
   const client = await createClient(({ socket }) => socket.destroy());
 
   await expect(client.sendRequest(request)).rejects.toMatchObject({ code: 'network' });
 });
 
-it('times out when the server never answers', async () => {
+test('times out when the server never answers', async () => {
   const client = await createClient(() => {});
 
   await expect(client.sendRequest({ ...request, timeout: 1 })).rejects.toMatchObject({
@@ -60,7 +60,7 @@ it('times out when the server never answers', async () => {
   });
 });
 
-it('cancels a request in flight when the session ends', async () => {
+test('cancels a request in flight when the session ends', async () => {
   const session = new AbortController();
   const client = await createClient(() => session.abort(), session.signal);
 

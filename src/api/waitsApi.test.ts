@@ -59,7 +59,7 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-it('connects over TLS with the install id as the subprotocol', () => {
+test('connects over TLS with the install id as the subprotocol', () => {
   subscribeToWaits();
 
   expect(sockets).toMatchObject([
@@ -67,7 +67,7 @@ it('connects over TLS with the install id as the subprotocol', () => {
   ]);
 });
 
-it('skips a malformed message and delivers the next one', () => {
+test('skips a malformed message and delivers the next one', () => {
   const { onWaits } = subscribeToWaits();
 
   receiveMessage('<html>');
@@ -76,7 +76,7 @@ it('skips a malformed message and delivers the next one', () => {
   expect(onWaits.mock.calls).toEqual([[BODY]]);
 });
 
-it('doubles the reconnect delay up to its maximum', () => {
+test('doubles the reconnect delay up to its maximum', () => {
   subscribeToWaits();
 
   const delaysMs = Array.from({ length: 6 }, measureReconnectDelay);
@@ -84,7 +84,7 @@ it('doubles the reconnect delay up to its maximum', () => {
   expect(delaysMs).toEqual([1_000, 2_000, 4_000, 8_000, 15_000, 15_000]);
 });
 
-it('resets the reconnect delay after a message', () => {
+test('resets the reconnect delay after a message', () => {
   subscribeToWaits();
   measureReconnectDelay();
   measureReconnectDelay();
@@ -94,7 +94,7 @@ it('resets the reconnect delay after a message', () => {
   expect(measureReconnectDelay()).toBe(1_000);
 });
 
-it('replaces a socket that goes silent without closing', () => {
+test('replaces a socket that goes silent without closing', () => {
   subscribeToWaits();
   receiveMessage();
 
@@ -103,7 +103,7 @@ it('replaces a socket that goes silent without closing', () => {
   expect(sockets.map(socket => socket.close.mock.calls.length)).toEqual([1, 0]);
 });
 
-it('stops reconnecting when unsubscribed', () => {
+test('stops reconnecting when unsubscribed', () => {
   const { unsubscribe } = subscribeToWaits();
   sockets[0]!.onclose!();
 
@@ -112,7 +112,7 @@ it('stops reconnecting when unsubscribed', () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
-it('closes a socket that finishes connecting after the unsubscription', () => {
+test('closes a socket that finishes connecting after the unsubscription', () => {
   subscribeToWaits().unsubscribe();
   sockets[0]!.close.mockClear();
 

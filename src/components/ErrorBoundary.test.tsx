@@ -3,7 +3,7 @@ import { pressButton, renderApp } from '../../test/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
-it('recovers from a render error on retry', async () => {
+test('recovers from a render error on retry', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   const numberFormat = jest.spyOn(Intl, 'NumberFormat').mockImplementation(() => {
     throw new RangeError('Injected render error');

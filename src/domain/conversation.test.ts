@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { splitByNames } from './conversation';
 
-it('marks the longest name, with its punctuation read literally', () => {
+test('marks the longest name, with its punctuation read literally', () => {
   const segments = splitByNames('Try Mission: SPACE (Green).', [
     'Mission: SPACE',
     'Mission: SPACE (Green)',
@@ -14,7 +14,7 @@ it('marks the longest name, with its punctuation read literally', () => {
   ]);
 });
 
-it('never changes the text', () => {
+test('never changes the text', () => {
   fc.assert(
     fc.property(fc.array(fc.string()), fc.string(), (names, separator) => {
       const text = names.join(separator);

@@ -1,6 +1,6 @@
 import { chooseHomeCountry, getDefaultCurrency } from './countries';
 
-it.each([
+test.each([
   ['BR', 'BRL'],
   ['BG', 'EUR'],
   ['HR', 'EUR'],
@@ -12,7 +12,7 @@ it.each([
   expect(getDefaultCurrency(country)).toBe(expectedCurrency);
 });
 
-it.each([
+test.each([
   ['US', 'BR', 'BR'],
   ['US', '419', 'US'],
   ['DE', 'BR', 'DE'],

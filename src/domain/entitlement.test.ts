@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 import { DAY_MS } from './duration';
+import type { PassPurchase, PurchaseStatus } from './entitlement';
 import {
   computePassTerm,
   countRemainingDays,
   deriveEntitlement,
   mergePurchases,
   PURCHASE_STATUSES,
-  type PassPurchase,
-  type PurchaseStatus,
 } from './entitlement';
 
 function createPurchase(day: number, status: PurchaseStatus = 'purchased'): PassPurchase {

@@ -37,7 +37,7 @@ test.each([
   expect(convertHeight(heightCm, unit)).toBe(expectedValue);
 });
 
-it.each([
+test.each([
   [44, 112],
   [48, 122],
   [50, 127],

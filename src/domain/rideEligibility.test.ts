@@ -4,7 +4,7 @@ import { getEligibility, getPartyEligibility } from './rideEligibility';
 const SPACE_MOUNTAIN = { minHeightInches: 44, maxHeightInches: null };
 const ADULT = { age: 38, heightCm: null };
 
-it.each([
+test.each([
   ['a child at the minimum', 44, 5, 111.76, 'eligible'],
   ['a child just under the minimum', 44, 5, 111.7, 'tooShort'],
   ['a short adult', 54, 30, 130, 'tooShort'],
@@ -18,7 +18,7 @@ it.each([
   );
 });
 
-it.each([32, 35, 38, 40, 42, 44, 48, 51, 52, 54])('admits a height typed as %i in', inches => {
+test.each([32, 35, 38, 40, 42, 44, 48, 51, 52, 54])('admits a height typed as %i in', inches => {
   const member = { age: 6, heightCm: parseHeight(String(inches), 'in') };
 
   expect(getEligibility({ minHeightInches: inches, maxHeightInches: null }, member)).toBe(
@@ -26,17 +26,17 @@ it.each([32, 35, 38, 40, 42, 44, 48, 51, 52, 54])('admits a height typed as %i i
   );
 });
 
-it('leaves a person above the maximum to the operator', () => {
+test('leaves a person above the maximum to the operator', () => {
   expect(getEligibility({ minHeightInches: 36, maxHeightInches: 56 }, ADULT)).toBe('unknown');
 });
 
-it('names each age that is too short once, before any unknown height', () => {
+test('names each age that is too short once, before any unknown height', () => {
   const twin = { age: 5, heightCm: 108 };
   const party = [ADULT, twin, twin, { age: 9, heightCm: null }, { age: 3, heightCm: 95 }];
 
   expect(getPartyEligibility(SPACE_MOUNTAIN, party)).toEqual({ status: 'tooShort', ages: [3, 5] });
 });
 
-it('has no summary for an empty party', () => {
+test('has no summary for an empty party', () => {
   expect(getPartyEligibility(SPACE_MOUNTAIN, [])).toBeNull();
 });

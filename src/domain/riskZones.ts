@@ -1,10 +1,5 @@
-import {
-  createPolygonPredicate,
-  findNearestBoundaryPoint,
-  getDistanceMeters,
-  type Coordinates,
-  type Ring,
-} from './geometry';
+import type { Coordinates, Ring } from './geometry';
+import { createPolygonPredicate, findNearestBoundaryPoint, getDistanceMeters } from './geometry';
 
 export type RiskLevel = 'elevated' | 'high';
 

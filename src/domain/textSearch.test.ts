@@ -6,7 +6,7 @@ function searchNames(query: string) {
   return searchItems(NAMES, query, name => [name]);
 }
 
-it.each([
+test.each([
   ["cote d'ivoire", 'Côte d’Ivoire'],
   ['  GUINEA bissau ', 'Guinea-Bissau'],
   ['ぶらじる', 'ブラジル'],
@@ -16,10 +16,10 @@ it.each([
   expect(searchNames(query)).toEqual([expectedName]);
 });
 
-it('ranks an exact match before a prefix', () => {
+test('ranks an exact match before a prefix', () => {
   expect(searchNames('uk')).toEqual(['UK', 'Ukraine']);
 });
 
-it('returns every item in order for an empty query', () => {
+test('returns every item in order for an empty query', () => {
   expect(searchNames('')).toEqual(NAMES);
 });

@@ -23,7 +23,7 @@ function listNames(filter: WaitFilter) {
   return Object.fromEntries(sections.map(({ name, rows }) => [name, rows.map(row => row.name)]));
 }
 
-it('lists the shortest wait first and closed rides last', () => {
+test('lists the shortest wait first and closed rides last', () => {
   expect(Object.entries(listNames('all'))).toEqual([
     ['open', ['Boat', 'Uncatalogued', 'Coaster', 'Train']],
     ['shows', ['Play area']],
@@ -31,21 +31,21 @@ it('lists the shortest wait first and closed rides last', () => {
   ]);
 });
 
-it('leaves closed rides, play areas and rides without a wait out of the short waits', () => {
+test('leaves closed rides, play areas and rides without a wait out of the short waits', () => {
   expect(listNames('short')).toEqual({ open: ['Boat'] });
 });
 
-it('never offers a child a ride that is too tall or missing from the catalog', () => {
+test('never offers a child a ride that is too tall or missing from the catalog', () => {
   expect(listNames('party').open).toEqual(['Boat', 'Train']);
 });
 
-it.each([
+test.each([
   ['thrill', 'Coaster'],
   ['indoor', 'Boat'],
 ] as const)('filters by %s', (filter, expectedName) => {
   expect(listNames(filter)).toEqual({ open: [expectedName] });
 });
 
-it('averages only the open rides that post a wait', () => {
+test('averages only the open rides that post a wait', () => {
   expect(summarizeBoard(ROWS)).toEqual({ averageMinutes: 35, openCount: 4, closedCount: 1 });
 });

@@ -18,7 +18,7 @@ function createParkWaits(time: string): ParkWaits {
   };
 }
 
-it.each([
+test.each([
   [20, 'short'],
   [21, 'medium'],
   [45, 'medium'],
@@ -27,7 +27,7 @@ it.each([
   expect(getWaitLevel(minutes)).toBe(expectedLevel);
 });
 
-it.each([
+test.each([
   ['18:15:00', 1],
   ['18:15:01', 0],
 ])('at %s, keeps %i rows of waits from 18:00', (time, expectedRowCount) => {
@@ -36,7 +36,7 @@ it.each([
   expect(getCurrentWaits(snapshot, toMs(time)).waits).toHaveLength(expectedRowCount);
 });
 
-it.each([
+test.each([
   ['ahead', '23:00:00', '23:15:00'],
   ['behind', '09:00:00', '09:15:00'],
 ])('counts from the arrival when the clock of the phone is %s', (_, arrival, expectedExpiry) => {
@@ -45,7 +45,7 @@ it.each([
   expect(snapshot.expiresAtMs).toBe(toMs(expectedExpiry));
 });
 
-it('does not extend the life of waits that arrive again', () => {
+test('does not extend the life of waits that arrive again', () => {
   const first = updateSnapshot(undefined, createParkWaits('18:00:00'), toMs('18:00:10'));
 
   const second = updateSnapshot(first, createParkWaits('18:00:00'), toMs('18:20:00'));
@@ -53,13 +53,13 @@ it('does not extend the life of waits that arrive again', () => {
   expect(second.expiresAtMs).toBe(toMs('18:15:00'));
 });
 
-it('ignores a response that is older than the current one', () => {
+test('ignores a response that is older than the current one', () => {
   const current = updateSnapshot(undefined, createParkWaits('18:01:00'), toMs('18:01:00'));
 
   expect(updateSnapshot(current, createParkWaits('18:00:00'), toMs('18:01:01'))).toBe(current);
 });
 
-it('stops reporting a park as closed once that report is old', () => {
+test('stops reporting a park as closed once that report is old', () => {
   const closed: ParkWaits = { ...createParkWaits('03:00:00'), asOf: null, parkStatus: 'closed' };
 
   const snapshot = updateSnapshot(undefined, closed, toMs('03:00:00'));

@@ -12,7 +12,7 @@ async function openPriceEntry() {
   return services;
 }
 
-it('speaks a result that changes', async () => {
+test('speaks a result that changes', async () => {
   await openPriceEntry();
 
   await pressButton('2');
@@ -20,7 +20,7 @@ it('speaks a result that changes', async () => {
   expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^You pay /));
 });
 
-it('does not speak for a covered screen', async () => {
+test('does not speak for a covered screen', async () => {
   const { onlineState } = await openPriceEntry();
   await pressButton('2');
   await pressButton(/breakdown/i);

@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
-it.each([
+test.each([
   [336, true],
   [0, false],
 ])('reports a keyboard of height %i as visible: %s', (height, expectedVisibility) => {

@@ -26,7 +26,7 @@ function findPlaceholders(text = '') {
 }
 
 describe.each(LANGUAGES)('locale %s', language => {
-  it('has every English key, in each of its own plural forms, and no other key', async () => {
+  test('has every English key, in each of its own plural forms, and no other key', async () => {
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
     const expectedKeys = [...(await loadStrings('en')).keys()].flatMap(key =>
       PLURAL_SUFFIX.test(key)
@@ -41,7 +41,7 @@ describe.each(LANGUAGES)('locale %s', language => {
     }).toEqual({ missing: [], extra: [] });
   });
 
-  it('has the placeholders of the English strings', async () => {
+  test('has the placeholders of the English strings', async () => {
     const english = await loadStrings('en');
     const mismatches = [...(await loadStrings(language))].filter(([key, text]) => {
       const englishText = english.get(key) ?? english.get(key.replace(PLURAL_SUFFIX, '_other'));
@@ -51,12 +51,12 @@ describe.each(LANGUAGES)('locale %s', language => {
     expect(mismatches).toEqual([]);
   });
 
-  it('has no empty string', async () => {
+  test('has no empty string', async () => {
     expect([...(await loadStrings(language))].filter(([, text]) => text === '')).toEqual([]);
   });
 });
 
-it('loads only the active language', async () => {
+test('loads only the active language', async () => {
   const i18n = await createI18n('de');
 
   expect(Object.keys(i18n.store.data)).toEqual(['de']);

@@ -11,14 +11,14 @@ function createRecordStore(entries: Record<string, string> = {}) {
   return { storage, records: new RecordStore(storage) };
 }
 
-it('reads a stored zero as zero', async () => {
+test('reads a stored zero as zero', async () => {
   const { records } = createRecordStore();
   await records.writeRecord(countType, 0);
 
   expect(await records.readRecord(countType)).toBe(0);
 });
 
-it('applies each migration from the stored version on', async () => {
+test('applies each migration from the stored version on', async () => {
   const { records } = createRecordStore({ label: '{"version":1,"data":4}' });
   const labelType: RecordType<string> = {
     name: 'label',
@@ -30,7 +30,7 @@ it('applies each migration from the stored version on', async () => {
   expect(await records.readRecord(labelType)).toBe('40 cm');
 });
 
-it.each([
+test.each([
   ['truncated', '{"version":1,"da'],
   ['of the wrong shape', '{"version":1,"data":"seven"}'],
   ['from a later release', '{"version":2,"data":7}'],
@@ -40,7 +40,7 @@ it.each([
   expect(await records.readAllRecords(countType)).toEqual([2]);
 });
 
-it('backs up an unreadable record before its key is reused', async () => {
+test('backs up an unreadable record before its key is reused', async () => {
   const { records, storage } = createRecordStore({ count: 'garbage' });
   await records.readRecord(countType);
 
@@ -49,7 +49,7 @@ it('backs up an unreadable record before its key is reused', async () => {
   expect(storage.entries.get('unreadable/count/0')).toBe('garbage');
 });
 
-it('reports no failure for an unreadable cache', async () => {
+test('reports no failure for an unreadable cache', async () => {
   const { records } = createRecordStore({ count: 'garbage' });
 
   await records.readRecord({ ...countType, isCache: true });
@@ -57,7 +57,7 @@ it('reports no failure for an unreadable cache', async () => {
   expect(records.lastFailure.getValue()).toBeNull();
 });
 
-it('reports a failed write', async () => {
+test('reports a failed write', async () => {
   const { records, storage } = createRecordStore();
   storage.shouldFailWrites = true;
 
@@ -66,7 +66,7 @@ it('reports a failed write', async () => {
   expect(records.lastFailure.getValue()).toEqual({ operation: 'write' });
 });
 
-it('reads more records than one statement can bind', async () => {
+test('reads more records than one statement can bind', async () => {
   const { records } = createRecordStore();
   const values = Array.from({ length: 1200 }, (_, index) => index);
   await records.writeRecords(countType, { ...values });
@@ -74,7 +74,7 @@ it('reads more records than one statement can bind', async () => {
   expect(await records.readAllRecords(countType)).toEqual(values);
 });
 
-it('drops a write that follows clearing', async () => {
+test('drops a write that follows clearing', async () => {
   const { records, storage } = createRecordStore({ count: '{"version":1,"data":1}' });
 
   await Promise.all([records.clearAndClose(), records.writeRecord(countType, 2)]);

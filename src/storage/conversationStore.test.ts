@@ -18,7 +18,7 @@ async function openStore(storage: FakeStorage) {
   return store;
 }
 
-it('reads only the newest page of 1,000 messages on opening', async () => {
+test('reads only the newest page of 1,000 messages on opening', async () => {
   const storage = await createStorage(500);
   const getMany = jest.spyOn(storage, 'getMany');
 
@@ -28,7 +28,7 @@ it('reads only the newest page of 1,000 messages on opening', async () => {
   expect(getMany.mock.calls.flat(2)).toHaveLength(41);
 });
 
-it('reads each earlier message once, in order, when pages are requested twice', async () => {
+test('reads each earlier message once, in order, when pages are requested twice', async () => {
   const store = await openStore(await createStorage(45));
   const { loadEarlierMessages } = store.getState();
 
@@ -39,7 +39,7 @@ it('reads each earlier message once, in order, when pages are requested twice', 
   expect(store.getState().messages.map(({ index }) => index)).toEqual([...Array(90).keys()]);
 });
 
-it('opens the other messages when one is unreadable', async () => {
+test('opens the other messages when one is unreadable', async () => {
   const storage = await createStorage(2);
   storage.entries.set('message/conversation-1/1', '{');
 
@@ -48,14 +48,14 @@ it('opens the other messages when one is unreadable', async () => {
   expect(messages.map(({ index }) => index)).toEqual([0, 2, 3]);
 });
 
-it('fails instead of starting an empty thread when the storage is unreadable', async () => {
+test('fails instead of starting an empty thread when the storage is unreadable', async () => {
   const storage = await createStorage(1);
   storage.shouldFailReads = true;
 
   expect((await openStore(storage)).getState().status).toBe('failed');
 });
 
-it('leaves nothing stored when an answer finishes after the thread is cleared', async () => {
+test('leaves nothing stored when an answer finishes after the thread is cleared', async () => {
   const storage = await createStorage(1);
   const { messages, clearConversation, replaceMessage } = (await openStore(storage)).getState();
 

@@ -6,7 +6,7 @@ import { RecordStore } from './RecordStore';
 
 const PRECISE = { accuracyM: 10, timestamp: 0 };
 
-it.each([
+test.each([
   ['no fix in an indoor queue', 60, null, 'magic-kingdom'],
   ['no fix on the next morning', 720, null, null],
   ['an approximate fix', 1, { ...PRECISE, ...SPACESHIP_EARTH, accuracyM: 2000 }, 'magic-kingdom'],

@@ -45,7 +45,7 @@ async function interceptAnswer(page: Page) {
   });
 }
 
-it('answers in Japanese about a 4-year-old, stamped in Orlando time on a phone set to Tokyo', async () => {
+test('answers in Japanese about a 4-year-old, stamped in Orlando time on a phone set to Tokyo', async () => {
   const page = await openApp({
     entries: ENTRIES,
     settings: { language: 'ja' },
@@ -70,7 +70,7 @@ it('answers in Japanese about a 4-year-old, stamped in Orlando time on a phone s
   expect(start.intent).toBe('rides_for_age');
 });
 
-it.each(LANGUAGES)('gives every quick prompt in %s its intent', async language => {
+test.each(LANGUAGES)('gives every quick prompt in %s its intent', async language => {
   const { prompts } = readStrings(language, 'assistant');
   const page = await openApp({
     entries: ENTRIES,
@@ -94,7 +94,7 @@ it.each(LANGUAGES)('gives every quick prompt in %s its intent', async language =
   expect(intents).toEqual(expectedIntents);
 });
 
-it.each(LANGUAGES)("gives the ride sheet's questions in %s their intents", async language => {
+test.each(LANGUAGES)("gives the ride sheet's questions in %s their intents", async language => {
   const { ride } = readStrings(language, 'waits');
   const { input } = readStrings(language, 'assistant');
   const page = await openApp({ entries: ENTRIES, settings: { language, aiConsent: 'declined' } });
@@ -111,7 +111,7 @@ it.each(LANGUAGES)("gives the ride sheet's questions in %s their intents", async
   expect(intents).toEqual(['ride_wait', 'show_times']);
 });
 
-it('shows text as it streams, with a character split between chunks intact', async () => {
+test('shows text as it streams, with a character split between chunks intact', async () => {
   const page = await openApp({ entries: ENTRIES });
   const response = await interceptAnswer(page);
   const body = Buffer.from(
@@ -127,7 +127,7 @@ it('shows text as it streams, with a character split between chunks intact', asy
   expect(await page.getByText('今の').textContent()).toBe('今の待ち時間');
 });
 
-it('recovers with Retry from a reload in the middle of an answer', async () => {
+test('recovers with Retry from a reload in the middle of an answer', async () => {
   const page = await openApp({ entries: ENTRIES });
   (await interceptAnswer(page)).write('event: delta\ndata: {"text":"Start with"}\n\n');
   await page.getByText('Start with').waitFor();
@@ -137,7 +137,7 @@ it('recovers with Retry from a reload in the middle of an answer', async () => {
   expect((await askByButton(page, 'Retry')).start.intent).toBe('shortest_waits');
 });
 
-it('disables the input once the server has counted 60 messages', async () => {
+test('disables the input once the server has counted 60 messages', async () => {
   const page = await openApp({ entries: ENTRIES });
   const { request } = await askByButton(page, 'Where to eat');
   for (let count = 1; count < 60; count += 1) {
@@ -150,7 +150,7 @@ it('disables the input once the server has counted 60 messages', async () => {
   expect(await page.getByRole('textbox').isEditable()).toBe(false);
 });
 
-it('delivers a report to the server', async () => {
+test('delivers a report to the server', async () => {
   const page = await openApp({ entries: ENTRIES });
   await askByButton(page, 'Where to eat');
   await page.getByRole('button', { name: 'Report this answer' }).click();
@@ -164,7 +164,7 @@ it('delivers a report to the server', async () => {
   expect(response.status()).toBe(204);
 });
 
-it('mounts few of 1,000 messages, and reads earlier ones on scrolling', async () => {
+test('mounts few of 1,000 messages, and reads earlier ones on scrolling', async () => {
   const exchanges = Array.from(
     { length: 500 },
     (_, index) => [`Question ${index}`, { text: `Answer ${index}` }] as const,

@@ -18,7 +18,7 @@ async function openBoard(page: Page) {
   await page.getByText(/min average/).waitFor();
 }
 
-it('shows the waits of the detected park from the socket alone', async () => {
+test('shows the waits of the detected park from the socket alone', async () => {
   const page = await openApp({
     entries: PASS,
     arrangePage: blockPolling,
@@ -36,7 +36,7 @@ it('shows the waits of the detected park from the socket alone', async () => {
   expect(waits.map(wait => wait.name)).toContain((await firstRow.innerText()).split('\n')[0]);
 });
 
-it('reconnects after the socket drops', async () => {
+test('reconnects after the socket drops', async () => {
   const sockets: WebSocketRoute[] = [];
   const page = await openApp({
     entries: ENTRIES,
@@ -53,7 +53,7 @@ it('reconnects after the socket drops', async () => {
   expect(sockets).toHaveLength(2);
 });
 
-it('closes the socket in the background', async () => {
+test('closes the socket in the background', async () => {
   const page = await openApp({ entries: ENTRIES, arrangePage: blockPolling });
   const [socket] = await Promise.all([page.waitForEvent('websocket'), openBoard(page)]);
 
@@ -65,7 +65,7 @@ it('closes the socket in the background', async () => {
   expect(socket.isClosed()).toBe(true);
 });
 
-it('adds a ride to the plan from its sheet', async () => {
+test('adds a ride to the plan from its sheet', async () => {
   const page = await openApp({ entries: ENTRIES, settings: FAMILY });
   await openBoard(page);
   await page.getByRole('radio', { name: 'Thrill' }).click();

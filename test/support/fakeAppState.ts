@@ -1,4 +1,5 @@
-import { AppState, type AppStateStatus } from 'react-native';
+import type { AppStateStatus } from 'react-native';
+import { AppState } from 'react-native';
 
 /** Replaces the inert AppState of React Native's Jest preset with one that a test drives. */
 export function installFakeAppState() {

@@ -1,17 +1,8 @@
-import {
-  type CSSProperties,
-  type ReactElement,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import type { CSSProperties, ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 
-import {
-  type CameraViewProps,
-  PHOTO_JPEG_QUALITY,
-  PHOTO_MAX_SIDE,
-} from '../../../src/platform/camera/camera';
+import type { CameraViewProps } from '../../../src/platform/camera/camera';
+import { PHOTO_JPEG_QUALITY, PHOTO_MAX_SIDE } from '../../../src/platform/camera/camera';
 import { drawSampleTag, SAMPLE_TAGS } from './sampleTags';
 
 function drawPickedImage(context: CanvasRenderingContext2D, image: ImageBitmap): void {

@@ -1,7 +1,9 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useMemo } from 'react';
 
 import type { MapPalette } from '../../../src/platform/map/map';
-import { toScreen, type Point, type Viewport } from './projection';
+import type { Point, Viewport } from './projection';
+import { toScreen } from './projection';
 import { areaShapes, getSegments, interpolate, roadShapes } from './schematicShapes';
 
 interface Label {

@@ -1,7 +1,9 @@
-import { useEffect, useEffectEvent, useState, type CSSProperties, type ReactElement } from 'react';
+import type { CSSProperties, ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MapMarker, MapViewProps } from '../../../src/platform/map/map';
+import type { Viewport } from './projection';
 import {
   createViewport,
   toScreen,
@@ -9,7 +11,6 @@ import {
   toWorld,
   toWorldPoints,
   WORLD_UNITS_PER_METER,
-  type Viewport,
 } from './projection';
 import { SchematicBase } from './SchematicBase';
 import { SchematicLabels } from './SchematicLabels';

@@ -1,4 +1,5 @@
-import { toSvgPath, toWorld, toWorldPoints, WORLD_UNITS_PER_METER, type Point } from './projection';
+import type { Point } from './projection';
+import { toSvgPath, toWorld, toWorldPoints, WORLD_UNITS_PER_METER } from './projection';
 import { AREAS, ROADS } from './schematicData';
 
 const BLOCK_SIZE = 84;

@@ -1,7 +1,9 @@
-import { useEffect, useRef, useState, type DOMAttributes, type PointerEvent } from 'react';
+import type { DOMAttributes, PointerEvent } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { MapCamera } from '../../../src/platform/map/map';
-import { panCamera, type Point } from './projection';
+import type { Point } from './projection';
+import { panCamera } from './projection';
 
 const MIN_ZOOM = 10;
 const MAX_ZOOM = 19;

@@ -14,13 +14,13 @@ async function switchSheets() {
   return languageModal;
 }
 
-it('presents no sheet while iOS is dismissing another', async () => {
+test('presents no sheet while iOS is dismissing another', async () => {
   await switchSheets();
 
   expect(screen.queryByRole('heading', { name: 'Card fee' })).not.toBeOnTheScreen();
 });
 
-it('presents the next sheet once iOS has dismissed the previous one', async () => {
+test('presents the next sheet once iOS has dismissed the previous one', async () => {
   const languageModal = await switchSheets();
 
   fireEvent(languageModal, 'dismiss');
@@ -28,7 +28,7 @@ it('presents the next sheet once iOS has dismissed the previous one', async () =
   expect(await screen.findByRole('heading', { name: 'Card fee' })).toBeOnTheScreen();
 });
 
-it('dismisses the keyboard of the screen that it covers', async () => {
+test('dismisses the keyboard of the screen that it covers', async () => {
   await renderApp({ tab: 'Settings' });
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
 

@@ -1,8 +1,9 @@
-import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import type { CameraDevice } from 'react-native-vision-camera';
 import {
   Camera,
-  type CameraDevice,
   CommonResolutions,
   getDefaultCameraDevice,
   usePhotoOutput,

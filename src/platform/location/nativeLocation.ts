@@ -1,4 +1,5 @@
-import { AppState, type NativeEventSubscription } from 'react-native';
+import type { NativeEventSubscription } from 'react-native';
+import { AppState } from 'react-native';
 import Geolocation, {
   type GeoPosition,
   type GeoWatchOptions,

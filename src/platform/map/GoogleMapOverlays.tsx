@@ -1,6 +1,8 @@
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
-import { Circle, Marker, Polygon, Polyline, type LatLng } from 'react-native-maps';
+import type { LatLng } from 'react-native-maps';
+import { Circle, Marker, Polygon, Polyline } from 'react-native-maps';
 
 import type { Coordinates, Ring } from '../../domain/geometry';
 import { closeRing } from '../../domain/geometry';

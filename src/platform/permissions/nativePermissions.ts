@@ -1,12 +1,11 @@
 import { AppState, Platform } from 'react-native';
+import type { Permission, PermissionStatus as SystemStatus } from 'react-native-permissions';
 import {
   checkMultiple,
   openSettings,
   PERMISSIONS,
   requestMultiple,
   RESULTS,
-  type Permission,
-  type PermissionStatus as SystemStatus,
 } from 'react-native-permissions';
 
 import type { PermissionKind, Permissions, PermissionStatus } from './permissions';

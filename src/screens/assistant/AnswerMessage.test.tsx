@@ -10,7 +10,7 @@ const ANSWER = 'Start with Mad Tea Party.';
 afterEach(() => jest.restoreAllMocks());
 
 describe('answers', () => {
-  it('shows the text as it arrives', async () => {
+  test('shows the text as it arrives', async () => {
     const { stream } = await startPausedAnswer();
 
     act(() => stream.sendText('Start '));
@@ -19,7 +19,7 @@ describe('answers', () => {
     expect(screen.getByText(/^Start with/)).toBeOnTheScreen();
   });
 
-  it('re-renders only the streaming message for a token', async () => {
+  test('re-renders only the streaming message for a token', async () => {
     const questionRender = jest.spyOn(bubbles, 'QuestionBubble');
     const answerRender = jest.spyOn(bubbles, 'AnswerBubble');
     const entries = createConversationEntries(Array(500).fill(['Question', { text: 'Answer' }]));
@@ -33,7 +33,7 @@ describe('answers', () => {
     expect(answerRender).toHaveBeenCalledTimes(1);
   });
 
-  it('labels a built-in answer from sample data', async () => {
+  test('labels a built-in answer from sample data', async () => {
     const { apis } = await openAssistant();
     apis.assistant.source = { isSample: true };
 
@@ -43,7 +43,7 @@ describe('answers', () => {
     expect(screen.getByText('Sample data')).toBeOnTheScreen();
   });
 
-  it('shows no stamp when the waits are unavailable', async () => {
+  test('shows no stamp when the waits are unavailable', async () => {
     const { apis } = await openAssistant();
     apis.assistant.source = { waitsAsOf: null, areWaitsUnavailable: true };
 
@@ -53,7 +53,7 @@ describe('answers', () => {
     expect(screen.queryByText(/as of/)).toBeNull();
   });
 
-  it('adds the date to the stamp on the next day', async () => {
+  test('adds the date to the stamp on the next day', async () => {
     const { clock } = await openAssistant();
     await pressButton('Shortest waits now');
 
@@ -62,7 +62,7 @@ describe('answers', () => {
     expect(await screen.findByText('as of Mar 16, 14:06')).toBeOnTheScreen();
   });
 
-  it('links the credit of the feed', async () => {
+  test('links the credit of the feed', async () => {
     const { apis, device } = await openAssistant();
     apis.assistant.source = { attribution: { text: 'By Example', url: 'https://waits.example' } };
     await pressButton('Shortest waits now');
@@ -72,7 +72,7 @@ describe('answers', () => {
     expect(device.openedUrls).toEqual(['https://waits.example']);
   });
 
-  it('keeps the partial text and closes the stream on Stop', async () => {
+  test('keeps the partial text and closes the stream on Stop', async () => {
     const { stream } = await startPausedAnswer();
     act(() => stream.sendText('Start with'));
 
@@ -82,7 +82,7 @@ describe('answers', () => {
     expect(stream.signal.aborted).toBe(true);
   });
 
-  it('keeps the thread after a restart', async () => {
+  test('keeps the thread after a restart', async () => {
     const services = await openAssistant();
     await pressButton('Shortest waits now');
 
@@ -91,7 +91,7 @@ describe('answers', () => {
     expect(await screen.findByText(ANSWER)).toBeOnTheScreen();
   });
 
-  it('deletes the thread for a new conversation', async () => {
+  test('deletes the thread for a new conversation', async () => {
     const services = await openAssistant();
     await pressButton('Shortest waits now');
 
@@ -104,7 +104,7 @@ describe('answers', () => {
 });
 
 describe('failures', () => {
-  it('replaces a failed answer on Retry, without repeating the question', async () => {
+  test('replaces a failed answer on Retry, without repeating the question', async () => {
     const { apis } = await openAssistant({ settings: { aiConsent: 'granted' } });
     apis.assistant.error = new ApiError('timeout');
     await sendQuestion('Where is first aid?');
@@ -117,7 +117,7 @@ describe('failures', () => {
     expect(screen.queryByText('No answer arrived')).toBeNull();
   });
 
-  it('reopens an answer as failed when the app was killed while it streamed', async () => {
+  test('reopens an answer as failed when the app was killed while it streamed', async () => {
     const { services, stream } = await startPausedAnswer();
     act(() => stream.sendText('Start'));
 
@@ -126,7 +126,7 @@ describe('failures', () => {
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
   });
 
-  it('treats a rate limit as retryable', async () => {
+  test('treats a rate limit as retryable', async () => {
     const { apis } = await openAssistant();
     apis.assistant.error = new ApiError('rate_limited');
 

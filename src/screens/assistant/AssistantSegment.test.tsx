@@ -6,7 +6,7 @@ import { openAssistant, sendQuestion, typeQuestion } from '../../../test/support
 const CONSENTED = { settings: { aiConsent: 'granted' as const } };
 
 describe('asking', () => {
-  it('sends a quick prompt with the park and the party, and without the model', async () => {
+  test('sends a quick prompt with the park and the party, and without the model', async () => {
     const { apis } = await openAssistant({ settings: { ...FAMILY, aiConsent: 'granted' } });
 
     await pressButton('Rides for age 5');
@@ -25,7 +25,7 @@ describe('asking', () => {
     ]);
   });
 
-  it('sends the remaining stops of the plan', async () => {
+  test('sends the remaining stops of the plan', async () => {
     const { apis } = await openAssistant();
     await pressButton('Shortest waits now');
     await pressButton(/^Mad Tea Party/);
@@ -42,7 +42,7 @@ describe('asking', () => {
     ]);
   });
 
-  it('sends nothing for a blank question', async () => {
+  test('sends nothing for a blank question', async () => {
     const { apis } = await openAssistant(CONSENTED);
 
     await sendQuestion(' \n ');
@@ -50,7 +50,7 @@ describe('asking', () => {
     expect(apis.assistant.requests).toEqual([]);
   });
 
-  it('refuses 2,001 characters and says why', async () => {
+  test('refuses 2,001 characters and says why', async () => {
     const { apis } = await openAssistant(CONSENTED);
 
     await sendQuestion('あ'.repeat(2001));
@@ -61,7 +61,7 @@ describe('asking', () => {
     expect(apis.assistant.requests).toEqual([]);
   });
 
-  it('counts an emoji as one character', async () => {
+  test('counts an emoji as one character', async () => {
     const { apis } = await openAssistant(CONSENTED);
 
     await sendQuestion('🎢'.repeat(2000));
@@ -69,7 +69,7 @@ describe('asking', () => {
     expect(apis.assistant.requests).toHaveLength(1);
   });
 
-  it('leaves the input uncontrolled and unlimited, for Japanese composition', async () => {
+  test('leaves the input uncontrolled and unlimited, for Japanese composition', async () => {
     await openAssistant();
 
     typeQuestion('まちじかん');
@@ -78,7 +78,7 @@ describe('asking', () => {
     expect({ value, maxLength, defaultValue }).toEqual({ defaultValue: '' });
   });
 
-  it('sends once on a double tap', async () => {
+  test('sends once on a double tap', async () => {
     const { apis } = await openAssistant(CONSENTED);
 
     typeQuestion('Where is first aid?');
@@ -92,7 +92,7 @@ describe('asking', () => {
     expect(apis.assistant.requests).toHaveLength(1);
   });
 
-  it('disables the input while offline', async () => {
+  test('disables the input while offline', async () => {
     const { onlineState } = await openAssistant();
 
     act(() => onlineState.setValue(false));
@@ -101,7 +101,7 @@ describe('asking', () => {
     expect(screen.getByLabelText('Your question')).toBeDisabled();
   });
 
-  it('keeps the draft while another segment is open', async () => {
+  test('keeps the draft while another segment is open', async () => {
     await openAssistant();
     typeQuestion('Is it going to');
 
@@ -113,7 +113,7 @@ describe('asking', () => {
 });
 
 describe('consent', () => {
-  it.each([
+  test.each([
     ['Allow AI answers', true],
     ['Built-in answers only', false],
   ])('applies "%s" to the first and to later questions', async (choice, expectedFlag) => {
@@ -129,7 +129,7 @@ describe('consent', () => {
     expect(flags).toEqual([expectedFlag, expectedFlag]);
   });
 
-  it('sends nothing when the sheet is closed without a choice', async () => {
+  test('sends nothing when the sheet is closed without a choice', async () => {
     const { apis } = await openAssistant();
     await sendQuestion('First');
 

@@ -15,14 +15,14 @@ async function reachLimit() {
   return services;
 }
 
-it('disables the input, also after a restart', async () => {
+test('disables the input, also after a restart', async () => {
   await restartApp(await reachLimit());
 
   expect(await screen.findByText('Daily limit reached')).toBeOnTheScreen();
   expect(screen.getByLabelText('Your question')).toBeDisabled();
 });
 
-it.each([
+test.each([
   ['2027-03-17T01:00:00Z', false],
   ['2027-03-17T04:00:00Z', true],
 ])('ends at midnight in Orlando: at %s, editable is %s', async (time, expectedEditable) => {
@@ -33,7 +33,7 @@ it.each([
   expect(screen.getByLabelText('Your question')).toHaveProp('editable', expectedEditable);
 });
 
-it.each([
+test.each([
   [2, '2 messages left today'],
   [0, 'Daily limit reached'],
 ])('with %i messages left, shows "%s"', async (remainingCount, expectedText) => {

@@ -5,7 +5,7 @@ import { ApiError } from '../../api/ApiError';
 
 const ANSWER = 'Start with Mad Tea Party.';
 
-it('sends the answer and the reason, without the question', async () => {
+test('sends the answer and the reason, without the question', async () => {
   const { apis } = await openAssistant();
   await pressButton('Shortest waits now');
   await pressButton('Report this answer');
@@ -26,7 +26,7 @@ it('sends the answer and the reason, without the question', async () => {
   ]);
 });
 
-it('keeps the form open when sending fails', async () => {
+test('keeps the form open when sending fails', async () => {
   const { apis } = await openAssistant();
   await pressButton('Shortest waits now');
   await pressButton('Report this answer');

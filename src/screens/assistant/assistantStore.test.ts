@@ -26,7 +26,7 @@ async function openStores() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-it('fails an answer that is still streaming 30 seconds after sending', async () => {
+test('fails an answer that is still streaming 30 seconds after sending', async () => {
   const { api, askQuestion, getLastMessage } = await openStores();
   api.isPaused = true;
   await askQuestion('Where can we eat?');
@@ -39,7 +39,7 @@ it('fails an answer that is still streaming 30 seconds after sending', async () 
   expect(api.streams[0]!.signal.aborted).toBe(true);
 });
 
-it('does not time out an answer with the timer of an earlier one', async () => {
+test('does not time out an answer with the timer of an earlier one', async () => {
   const { api, askQuestion, store } = await openStores();
   await askQuestion('First');
   await jest.advanceTimersByTimeAsync(20_000);
@@ -51,7 +51,7 @@ it('does not time out an answer with the timer of an earlier one', async () => {
   expect(store.getState().activeAnswer?.status).toBe('sending');
 });
 
-it('sends one of two questions that are asked at once', async () => {
+test('sends one of two questions that are asked at once', async () => {
   const { api, askQuestion } = await openStores();
 
   await Promise.all([askQuestion('First'), askQuestion('Second')]);
@@ -59,7 +59,7 @@ it('sends one of two questions that are asked at once', async () => {
   expect(api.requests.map(request => request.question)).toEqual(['First']);
 });
 
-it('sends the last three answered exchanges as the history', async () => {
+test('sends the last three answered exchanges as the history', async () => {
   const { api, askQuestion } = await openStores();
   for (const text of ['1', '2', '3', 'failed', '4']) {
     api.error = text === 'failed' ? new ApiError('network') : null;
@@ -79,7 +79,7 @@ it('sends the last three answered exchanges as the history', async () => {
   ]);
 });
 
-it('leaves the last message of the day available when its answer fails', async () => {
+test('leaves the last message of the day available when its answer fails', async () => {
   const { api, askQuestion, store } = await openStores();
   Object.assign(api, { isPaused: true, remainingMessageCount: 0 });
   await askQuestion('Hello');
@@ -91,7 +91,7 @@ it('leaves the last message of the day available when its answer fails', async (
   expect(store.getState().dailyLimit).toBeNull();
 });
 
-it('dates the daily limit by the reset time of the server', async () => {
+test('dates the daily limit by the reset time of the server', async () => {
   const { api, askQuestion, store } = await openStores();
   api.error = new ApiError('daily_limit_reached', { resetsAt: '2027-03-16T04:00:00Z' });
 

@@ -18,14 +18,14 @@ async function typeOwnFee(text: string) {
   await userEvent.type(screen.getByLabelText('Card fee'), text);
 }
 
-it('starts in the language of the phone', async () => {
+test('starts in the language of the phone', async () => {
   const services = { ...createTestServices(), device: new FakeDevice('pt-BR') };
   await renderApp({ services, settings: null });
 
   expect(screen.getByRole('button', { name: 'Continuar' })).toBeOnTheScreen();
 });
 
-it('applies a language as soon as it is chosen', async () => {
+test('applies a language as soon as it is chosen', async () => {
   await renderApp({ settings: null });
 
   await pressByRole('radio', '日本語');
@@ -33,13 +33,13 @@ it('applies a language as soon as it is chosen', async () => {
   expect(await screen.findByRole('button', { name: '次へ' })).toBeOnTheScreen();
 });
 
-it('prices the example for the guessed country', async () => {
+test('prices the example for the guessed country', async () => {
   await openHomeCountryPage();
 
   expect(await screen.findByText('R$110.23')).toBeOnTheScreen();
 });
 
-it('leaves the country empty and Start disabled when the guess fails', async () => {
+test('leaves the country empty and Start disabled when the guess fails', async () => {
   await openHomeCountryPage(new ApiError('network'));
 
   await screen.findByText('We couldn’t guess it');
@@ -47,7 +47,7 @@ it('leaves the country empty and Start disabled when the guess fails', async () 
   expect(screen.getByRole('button', { name: 'Start my trip' })).toBeDisabled();
 });
 
-it('takes the currency from a country found by its own name', async () => {
+test('takes the currency from a country found by its own name', async () => {
   await openHomeCountryPage(null);
   await pressButton(/Choose your country/);
 
@@ -57,7 +57,7 @@ it('takes the currency from a country found by its own name', async () => {
   expect(await screen.findByText('Swedish Krona')).toBeOnTheScreen();
 });
 
-it('says so when no country matches the search', async () => {
+test('says so when no country matches the search', async () => {
   await openHomeCountryPage(null);
   await pressButton(/Choose your country/);
 
@@ -66,7 +66,7 @@ it('says so when no country matches the search', async () => {
   expect(screen.getByText(/Nothing matches “zzz”/)).toBeOnTheScreen();
 });
 
-it('recalculates the example with the typed fee', async () => {
+test('recalculates the example with the typed fee', async () => {
   await openHomeCountryPage();
 
   await typeOwnFee('1,1');
@@ -74,7 +74,7 @@ it('recalculates the example with the typed fee', async () => {
   expect(await screen.findByText('R$107.67')).toBeOnTheScreen();
 });
 
-it('disables Start for a fee above 15%', async () => {
+test('disables Start for a fee above 15%', async () => {
   await openHomeCountryPage();
 
   await typeOwnFee('15.1');
@@ -82,7 +82,7 @@ it('disables Start for a fee above 15%', async () => {
   expect(screen.getByRole('button', { name: 'Start my trip' })).toBeDisabled();
 });
 
-it('opens on the tabs at the next launch', async () => {
+test('opens on the tabs at the next launch', async () => {
   const services = await openHomeCountryPage();
   await screen.findByText('R$110.23');
   await pressButton('Start my trip');

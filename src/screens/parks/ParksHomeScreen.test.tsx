@@ -24,13 +24,13 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 describe('park chip', () => {
-  it('detects the park by its geofence', async () => {
+  test('detects the park by its geofence', async () => {
     await launchWithPass();
 
     expect(await findChip('You’re here')).toHaveTextContent(/^Magic Kingdom/);
   });
 
-  it('checks the location again after a minute', async () => {
+  test('checks the location again after a minute', async () => {
     const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
     await launchWithPass();
     await findChip('Magic Kingdom');
@@ -42,7 +42,7 @@ describe('park chip', () => {
     expect(await findChip('You’re here')).toHaveTextContent(/^EPCOT/);
   });
 
-  it('keeps a chosen park over the detected one, after a restart too', async () => {
+  test('keeps a chosen park over the detected one, after a restart too', async () => {
     await launchWithPass();
     await pressButton(/You’re here/);
 
@@ -52,7 +52,7 @@ describe('park chip', () => {
     expect(await findChip('Set by you')).toHaveTextContent(/^SeaWorld Orlando/);
   });
 
-  it('returns to the detected park on Follow my location', async () => {
+  test('returns to the detected park on Follow my location', async () => {
     await launchWithPass();
     await pressButton(/You’re here/);
     await pressByRole('radio', 'EPCOT');
@@ -63,7 +63,7 @@ describe('park chip', () => {
     expect(await findChip('You’re here')).toHaveTextContent(/^Magic Kingdom/);
   });
 
-  it('asks for a park and offers Settings when the location is denied', async () => {
+  test('asks for a park and offers Settings when the location is denied', async () => {
     services.permissions.setStatus('location', 'denied');
     await launchWithPass();
 
@@ -73,7 +73,7 @@ describe('park chip', () => {
     expect(services.permissions.openSettingsCount).toBe(1);
   });
 
-  it('prompts for the location only on request', async () => {
+  test('prompts for the location only on request', async () => {
     services.permissions.setStatus('location', 'undetermined');
     await launchWithPass();
 
@@ -82,7 +82,7 @@ describe('park chip', () => {
     expect(await findChip('You’re here')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['before the first fix', null, /^Looking for your park/],
     ['outside every park', { lat: 28.47, lng: -81.3 }, /^We haven’t found you in a park/],
   ])('explains the missing park %s', async (_, position, expectedMessage) => {
@@ -93,7 +93,7 @@ describe('park chip', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it('keeps looking for the park after a visit to another tab', async () => {
+  test('keeps looking for the park after a visit to another tab', async () => {
     services.location.setPosition(null);
     await launchWithPass();
     await waitFor(() => expect(services.location.listeners.size).toBe(1));
@@ -104,7 +104,7 @@ describe('park chip', () => {
     expect(screen.getByText(/^Looking for your park/)).toBeOnTheScreen();
   });
 
-  it('stops waiting for a fix when another tab opens', async () => {
+  test('stops waiting for a fix when another tab opens', async () => {
     services.location.setPosition(null);
     await launchWithPass();
     await waitFor(() => expect(services.location.listeners.size).toBe(1));
@@ -116,7 +116,7 @@ describe('park chip', () => {
 });
 
 describe('without a pass', () => {
-  it.each([
+  test.each([
     ['Waits', 'Example waits'],
     ['Planner', 'Example day'],
   ])('shows %s as a labelled example that leads to Pass', async (segment, expectedLabel) => {
@@ -128,7 +128,7 @@ describe('without a pass', () => {
     expect(screen.getByRole('button', { name: /^See Trip Pass/ })).toBeOnTheScreen();
   });
 
-  it('locks the open board and closes its socket when the pass expires', async () => {
+  test('locks the open board and closes its socket when the pass expires', async () => {
     await launchWithPass();
     await pressByRole('tab', 'Waits');
     await screen.findByText('Live');

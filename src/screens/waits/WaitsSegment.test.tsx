@@ -28,7 +28,7 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 describe('board', () => {
-  it('lists the shortest wait first and closed rides last', async () => {
+  test('lists the shortest wait first and closed rides last', async () => {
     await openWaits();
 
     expect(await listRideNames()).toEqual([
@@ -40,14 +40,14 @@ describe('board', () => {
     ]);
   });
 
-  it('stamps the waits in Orlando time and credits the feed', async () => {
+  test('stamps the waits in Orlando time and credits the feed', async () => {
     await openWaits();
 
     expect(await screen.findByText('as of 14:06')).toBeOnTheScreen();
     expect(screen.getByRole('link', { name: 'Powered by Example Waits' })).toBeOnTheScreen();
   });
 
-  it('labels sample waits instead of calling them live', async () => {
+  test('labels sample waits instead of calling them live', async () => {
     services.apis.waits.overrides = { isSample: true };
 
     await openWaits({ services });
@@ -56,7 +56,7 @@ describe('board', () => {
     expect(screen.queryByText('Live')).toBeNull();
   });
 
-  it('says that an operating ride has no wait posted', async () => {
+  test('says that an operating ride has no wait posted', async () => {
     services.apis.waits.waits = [createWait('Mad Tea Party', null)];
 
     await openWaits({ services });
@@ -64,7 +64,7 @@ describe('board', () => {
     expect(await findRow('Mad Tea Party')).toHaveTextContent(/Open, no wait posted/);
   });
 
-  it('lists a ride that the catalog lacks with its height unknown', async () => {
+  test('lists a ride that the catalog lacks with its height unknown', async () => {
     services.apis.waits.waits = [createWait('New Coaster', 5, { attractionId: 'feed--1' })];
 
     await openWaits({ services, settings: FAMILY });
@@ -72,7 +72,7 @@ describe('board', () => {
     expect(await findRow('New Coaster')).toHaveTextContent(/Height unknown.*Check height/);
   });
 
-  it.each([
+  test.each([
     [
       'a party that fits',
       { partyAges: [38, 9], partyHeightsCm: [null, 132] },
@@ -89,7 +89,7 @@ describe('board', () => {
     );
   });
 
-  it('offers all rides when a filter matches none', async () => {
+  test('offers all rides when a filter matches none', async () => {
     services.apis.waits.waits = [createWait('Space Mountain', 55)];
     await openWaits({ services });
     await pressByRole('radio', 'Up to 20 min');
@@ -99,7 +99,7 @@ describe('board', () => {
     expect(await listRideNames()).toEqual(['Space Mountain']);
   });
 
-  it('says when a closed park opens', async () => {
+  test('says when a closed park opens', async () => {
     services.apis.waits.overrides = { parkStatus: 'closed', opensAt: '2027-03-17T13:00:00Z' };
 
     await openWaits({ services });
@@ -109,7 +109,7 @@ describe('board', () => {
 });
 
 describe('updates', () => {
-  it('re-renders only the row whose wait changed', async () => {
+  test('re-renders only the row whose wait changed', async () => {
     const rowRender = jest.spyOn(rowContent, 'WaitRowContent');
     const { waits } = (await openWaits()).apis;
     await findRow('Haunted Mansion');
@@ -126,7 +126,7 @@ describe('updates', () => {
     expect(rowRender.mock.calls.map(([props]) => props.name)).toEqual(['Haunted Mansion']);
   });
 
-  it.each(['foregroundState', 'onlineState'] as const)(
+  test.each(['foregroundState', 'onlineState'] as const)(
     'holds the socket only while %s is true',
     async stateName => {
       await openWaits({ services });
@@ -142,7 +142,7 @@ describe('updates', () => {
     },
   );
 
-  it.each(['Assistant', 'Settings'])('closes the socket on the %s tab', async tab => {
+  test.each(['Assistant', 'Settings'])('closes the socket on the %s tab', async tab => {
     const { apis } = await openWaits();
 
     await pressByRole('tab', tab);
@@ -150,7 +150,7 @@ describe('updates', () => {
     expect(apis.waits.subscriptions.size).toBe(0);
   });
 
-  it('stops showing waits that age past 15 minutes', async () => {
+  test('stops showing waits that age past 15 minutes', async () => {
     const { clock } = await openWaits();
     await findRow('Mad Tea Party');
 
@@ -159,7 +159,7 @@ describe('updates', () => {
     expect(screen.getByRole('heading', { name: 'No live waits right now' })).toBeOnTheScreen();
   });
 
-  it('keeps the waits when a pull to refresh fails', async () => {
+  test('keeps the waits when a pull to refresh fails', async () => {
     await openWaits({ services });
     await findRow('Mad Tea Party');
     services.apis.waits.errorCode = 'timeout';
@@ -170,7 +170,7 @@ describe('updates', () => {
     expect(await listRideNames()).toHaveLength(5);
   });
 
-  it('recovers from a failed first request on Try again', async () => {
+  test('recovers from a failed first request on Try again', async () => {
     services.apis.waits.errorCode = 'network';
     await openWaits({ services });
     await screen.findByRole('heading', { name: 'No live waits right now' });
@@ -183,7 +183,7 @@ describe('updates', () => {
 });
 
 describe('ride sheet', () => {
-  it('compares each member with the limit, in both units', async () => {
+  test('compares each member with the limit, in both units', async () => {
     await openWaits({ settings: FAMILY });
 
     await pressButton(/^Space Mountain/);
@@ -193,7 +193,7 @@ describe('ride sheet', () => {
     expect(screen.getByLabelText('Age 5: Too short')).toBeOnTheScreen();
   });
 
-  it('asks the assistant about the ride', async () => {
+  test('asks the assistant about the ride', async () => {
     await openWaits();
     await pressButton(/^Space Mountain/);
 

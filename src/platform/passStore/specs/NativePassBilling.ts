@@ -1,4 +1,5 @@
-import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
+import type { CodegenTypes, TurboModule } from 'react-native';
+import { TurboModuleRegistry } from 'react-native';
 
 export type NativeProduct = {
   productId: string;

@@ -6,7 +6,8 @@ import { useBottomInsets } from '../../../hooks/useBottomInsets';
 import type { MapViewProps } from '../../../platform/map/map';
 import { radii, shadows, spacing } from '../../../theme/tokens';
 import { createUseStyles } from '../../../theme/useTheme';
-import { DrawerHandle, type DrawerHandleProps } from './DrawerHandle';
+import type { DrawerHandleProps } from './DrawerHandle';
+import { DrawerHandle } from './DrawerHandle';
 import { StatusBarFade } from './StatusBarFade';
 
 const MIN_MAP_HEIGHT = 72;
