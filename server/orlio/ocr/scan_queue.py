@@ -10,7 +10,15 @@ from orlio.errors import ApiError
 MAX_PENDING_COUNT = 12
 RETRY_AFTER_SECONDS = 3
 
-Result = TypeVar("Result")
+ResultT = TypeVar("ResultT")
+
+
+class OcrBusyError(ApiError):
+    """The process cannot take another scan at the moment."""
+
+    def __init__(self, message: str) -> None:
+        headers = {"Retry-After": str(RETRY_AFTER_SECONDS)}
+        super().__init__(503, "ocr_busy", message, headers=headers)
 
 
 class ScanQueue:
@@ -21,15 +29,13 @@ class ScanQueue:
         self.pending_count = 0
         """The number of scans that are running or waiting."""
 
-    async def run_scan(self, scan: Callable[[], Result]) -> Result:
-        """Return the result of `scan`, or raise a 503 `ApiError` if the queue is full."""
+    async def run_scan(self, scan: Callable[[], ResultT]) -> ResultT:
+        """Return the result of `scan`, or raise `OcrBusyError` if the queue is full.
+
+        Cancelling the call drops `scan` unless it has started.
+        """
         if self.pending_count >= MAX_PENDING_COUNT:
-            raise ApiError(
-                503,
-                "ocr_busy",
-                f"The recognition queue is full ({MAX_PENDING_COUNT} scans).",
-                headers={"Retry-After": str(RETRY_AFTER_SECONDS)},
-            )
+            raise OcrBusyError(f"The recognition queue is full ({MAX_PENDING_COUNT} scans).")
         self.pending_count += 1
         try:
             return await asyncio.get_running_loop().run_in_executor(self._executor, scan)

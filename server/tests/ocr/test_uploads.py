@@ -1,5 +1,7 @@
 import struct
+import tempfile
 import zlib
+from unittest.mock import Mock
 
 import numpy as np
 import pytest
@@ -77,6 +79,15 @@ async def test_twelve_megapixel_photo_is_read(client, tag_image):
     assert response.json() == {"candidates": [19.99]}
 
 
+async def test_largest_upload_is_not_written_to_disk(client, tag_image, monkeypatch):
+    create_temporary_file = Mock(wraps=tempfile.TemporaryFile)
+    monkeypatch.setattr(tempfile, "TemporaryFile", create_temporary_file)
+
+    response = await post_file(client, encode_image(tag_image).ljust(10 * 1024 * 1024, b"\0"))
+
+    assert (response.status_code, create_temporary_file.call_count) == (200, 0)
+
+
 @pytest.mark.parametrize("size", [(640, 480), (1, 1), (1, 20_000), (20_000, 1)])
 async def test_blank_image_has_no_candidates(client, size):
     response = await post_file(client, encode_image(Image.new("RGB", size, "white"), "PNG"))
@@ -114,6 +125,19 @@ async def test_truncated_file_is_refused(client, tag_image, image_format):
     response = await post_file(client, content[: len(content) * 3 // 4])
 
     assert (response.status_code, response.json()["code"]) == (422, "image_corrupt")
+
+
+async def test_oversized_upload_without_content_length_is_refused(client):
+    async def generate_body():
+        yield b'--x\r\nContent-Disposition: form-data; name="image"; filename="tag.jpg"\r\n\r\n'
+        for _ in range(11):
+            yield bytes(1024 * 1024)
+
+    headers = {"Content-Type": "multipart/form-data; boundary=x"}
+
+    response = await client.post("/ocr", content=generate_body(), headers=headers)
+
+    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
 
 
 async def test_request_without_an_image_field_names_the_field(client):
