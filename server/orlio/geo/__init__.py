@@ -1,0 +1,1 @@
+"""The guess of a caller's country."""

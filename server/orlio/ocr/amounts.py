@@ -167,8 +167,8 @@ def _estimate_sign_probability(digits: Sequence[Glyph]) -> float:
     is_small = first.box.height < SMALL_GLYPH_RATIO * digits[1].box.height
     if is_small and first.confidence < 0.98:
         return 0.7
-    rival_probability = sum(first.probabilities.get(symbol, 0) for symbol in "$Ss")
-    return 0.4 if rival_probability > 0.02 or first.confidence < 0.8 else 0.0
+    sign_probability = sum(first.probabilities.get(symbol, 0) for symbol in "$Ss")
+    return 0.4 if sign_probability > 0.02 or first.confidence < 0.8 else 0.0
 
 
 def _has_raised_cents(digits: Sequence[Glyph]) -> bool:

@@ -22,8 +22,8 @@ WORD_HEIGHT_WEIGHT = 0.6
 TYPESET_VOTE_WEIGHT = 4
 # "$5" beside a reading of "$5.79" has most likely lost its cents.
 TRUNCATED_VOTE_WEIGHT = 0.15
-# A rival reading of one printed amount is offered if it has this share of the best one's votes.
-MIN_RIVAL_SHARE = 0.2
+# Another reading of one printed amount is offered if it has this share of the best one's votes.
+MIN_ALTERNATIVE_SHARE = 0.2
 MIN_SCORE_SHARE = 0.08
 # An amount in a corner loses this share of its score: it is likely on a neighboring tag.
 CORNER_PENALTY = 0.3
@@ -135,14 +135,13 @@ def _count_votes(
             votes[value] *= TRUNCATED_VOTE_WEIGHT
     top_vote = max(votes.values())
     shares = {value: vote / top_vote for value, vote in votes.items()}
-    return {value: share for value, share in shares.items() if share >= MIN_RIVAL_SHARE}
+    return {value: share for value, share in shares.items() if share >= MIN_ALTERNATIVE_SHARE}
 
 
 def _weigh_position(box: Box, image_size: tuple[int, int]) -> float:
     width, height = image_size
-    corner_share = math.dist((box.center_x / width, box.center_y / height), (0.5, 0.5)) / math.sqrt(
-        0.5
-    )
+    center_distance = math.hypot(box.center_x / width - 0.5, box.center_y / height - 0.5)
+    corner_share = center_distance / math.hypot(0.5, 0.5)
     return 1 - CORNER_PENALTY * corner_share
 
 

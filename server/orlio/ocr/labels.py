@@ -63,7 +63,7 @@ def _weigh_inline_label(amount: Amount) -> float | None:
 def _weigh_adjacent_label(box: Box, lines: Sequence[TextLine]) -> float | None:
     """Weigh the nearest line of words beside or above `box` that no other number is nearer to."""
     word_lines = [line for line in lines if not re.search(r"\d", line.text)]
-    rival_boxes = [
+    other_boxes = [
         line.box
         for line in lines
         if re.search(r"\d\.\d|\$", line.text) and not line.box.overlaps(box)
@@ -72,7 +72,7 @@ def _weigh_adjacent_label(box: Box, lines: Sequence[TextLine]) -> float | None:
         distance = _measure_label_distance(box, line.box)
         if distance == math.inf:
             break
-        if any(_measure_label_distance(rival, line.box) < distance for rival in rival_boxes):
+        if any(_measure_label_distance(other, line.box) < distance for other in other_boxes):
             continue
         along, down = box.measure_offset(line.box)
         is_suffix = along > box.width / 2 and abs(down) < box.height / 2

@@ -46,7 +46,7 @@ async def test_two_days_are_too_few_for_a_forecast(services, record_history, get
     assert (await get_forecast(MAKO_ID))["waits"] == []
 
 
-async def test_sample_waits_teach_nothing(services, record_history, get_forecast):
+async def test_sample_waits_give_no_forecast(services, record_history, get_forecast):
     await record_history(MAKO_ID, 35, day_count=7, is_sample=True)
 
     await learn_forecasts(services)

@@ -56,9 +56,9 @@ def problems(draw, max_stop_count):
 
 def test_ride_whose_line_grows_comes_first():
     steady_ride = build_ride({9: 30, 10: 30})
-    headliner = build_ride({9: 10, 10: 90})
+    busy_ride = build_ride({9: 10, 10: 90})
 
-    assert optimize_order(build_problem([steady_ride, headliner])) == [1, 0]
+    assert optimize_order(build_problem([steady_ride, busy_ride])) == [1, 0]
 
 
 def test_nearby_stops_are_visited_together():
@@ -70,9 +70,9 @@ def test_nearby_stops_are_visited_together():
 
 
 def test_fixed_time_is_kept_at_the_cost_of_a_longer_line():
-    headliner = build_ride({9: 60, 11: 120})
+    busy_ride = build_ride({9: 60, 11: 120})
 
-    assert optimize_order(build_problem([headliner, build_fixed_stop(570)])) == [1, 0]
+    assert optimize_order(build_problem([busy_ride, build_fixed_stop(570)])) == [1, 0]
 
 
 def test_order_fits_every_stop_before_closing_when_possible():
@@ -81,7 +81,7 @@ def test_order_fits_every_stop_before_closing_when_possible():
     assert optimize_order(problem) == [1, 0]
 
 
-def test_equally_good_order_is_left_alone():
+def test_equally_good_order_is_unchanged():
     assert optimize_order(build_problem([build_ride({9: 20})] * 5)) == [0, 1, 2, 3, 4]
 
 
