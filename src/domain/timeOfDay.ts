@@ -1,6 +1,7 @@
 import { HOURS_PER_DAY, MINUTES_PER_HOUR } from './duration';
 
 const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
+const DAY_ROLLOVER_TIME = '04:00';
 
 // Accepts 9, 930, 9:30, 9.30, 9h30, 9時30分 and 9:30 Uhr, with an optional half of the day.
 const TIME_PATTERN =
@@ -14,6 +15,13 @@ function formatMinutes(minutes: number): string {
 /** Returns the `HH:mm` at which `hour` starts. Hours from 24 on belong to the next day. */
 export function formatHour(hour: number): string {
   return formatMinutes((hour * MINUTES_PER_HOUR) % MINUTES_PER_DAY);
+}
+
+/** Returns whether `time` follows `otherTime` in a park day, whose night lasts until 04:00. */
+export function isLaterInParkDay(time: string, otherTime: string): boolean {
+  const isAfterMidnight = time < DAY_ROLLOVER_TIME;
+  const isOtherAfterMidnight = otherTime < DAY_ROLLOVER_TIME;
+  return isAfterMidnight === isOtherAfterMidnight ? time > otherTime : isAfterMidnight;
 }
 
 function matchTime(text: string): RegExpExecArray | null {

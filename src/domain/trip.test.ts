@@ -70,6 +70,7 @@ test.each([
   ['10:00', ['A', 'New', 'Lunch', 'B']],
   ['13:00', ['A', 'Lunch', 'New', 'B']],
   ['18:00', ['A', 'Lunch', 'B', 'New']],
+  ['00:30', ['A', 'Lunch', 'B', 'New']],
 ])('a new item at %s is ordered by own and expected times', (time, expectedTitles) => {
   const estimates = new Map([['B', { time: '14:00' }]]);
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { addDays } from './calendarDate';
 import { PARK_IDS } from './parks';
+import { isLaterInParkDay } from './timeOfDay';
 
 export const MAX_DAY_COUNT = 30;
 export const MAX_ITEM_COUNT = 40;
@@ -143,9 +144,10 @@ export function saveItem(
   const otherItems = removeItem(day, item.id);
   let index = currentIndex;
   if (time !== null && time !== day.items[currentIndex]?.time) {
-    index = otherItems.items.findIndex(
-      other => (other.time ?? estimates?.get(other.id)?.time ?? '') > time,
-    );
+    index = otherItems.items.findIndex(other => {
+      const otherTime = other.time ?? estimates?.get(other.id)?.time;
+      return otherTime ? isLaterInParkDay(otherTime, time) : false;
+    });
   }
   return insertItem(otherItems, item, index === -1 ? otherItems.items.length : index);
 }

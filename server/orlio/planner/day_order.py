@@ -21,6 +21,7 @@ from orlio.planner.schemas import (
 
 MEAN_WAIT_WITHOUT_HISTORY = 20.0
 CLOSED_PARK_COST = 100_000.0
+PAST_DATE_COST = 10 * CLOSED_PARK_COST
 # A day moves only for a gain above this many minutes of mean wait.
 MOVE_COST = 0.1
 MIN_STATED_PERCENT = 3
@@ -62,7 +63,9 @@ def assign_days(
         dates = sorted([day.date for day in movable_days if day.date] + request.free_dates)
         costs = np.array([outlooks[day.park_id].compute_costs(dates) for day in movable_days])
         is_move = np.array([[day.date != other for other in dates] for day in movable_days])
-        _, date_indexes = linear_sum_assignment(costs + MOVE_COST * is_move)
+        is_past = np.array([day < today for day in dates])
+        costs += MOVE_COST * is_move + PAST_DATE_COST * is_past
+        _, date_indexes = linear_sum_assignment(costs)
         for day, index in zip(movable_days, date_indexes, strict=True):
             reason = _explain_date(outlooks[day.park_id], day.date, dates[index], dates)
             results.append((day, dates[index], reason))

@@ -6,7 +6,7 @@ import numpy as np
 
 from orlio.catalog.service import get_park
 from orlio.planner.conditions import ParkConditions
-from orlio.planner.hours import OpeningHours, format_time, parse_time
+from orlio.planner.hours import OpeningHours, format_time
 from orlio.planner.optimizer import optimize_order
 from orlio.planner.ride_forecast import round_wait
 from orlio.planner.schemas import (
@@ -14,7 +14,6 @@ from orlio.planner.schemas import (
     HoursResponse,
     ItemOrderResponse,
     StopEstimate,
-    StopRequest,
     StopStatus,
     Timeline,
     TimelineResponse,
@@ -95,7 +94,9 @@ class _DayPlan:
 
     def simulate_user_order(self) -> Timeline:
         """Simulate the listed order, in which no stop starts before the time that it was given."""
-        problem = replace(self._problem, stops=[_delay_until_own_time(s) for s in self.stops])
+        problem = replace(
+            self._problem, stops=[_delay_until_requested_time(stop) for stop in self.stops]
+        )
         estimates = self._simulate_order(problem, list(range(len(self.stops))))
         by_id = {stop.id: stop for stop in estimates.stops + self._list_excluded_stops()}
         stops = [by_id[resolved.request.id] for resolved in self._all_stops]
@@ -125,7 +126,7 @@ class _DayPlan:
             is_missed = timelines.is_fixed_time_missed[position, 0]
             status: StopStatus = "fixed_time_missed" if is_missed else "scheduled"
             wait = round_wait(timelines.wait_minutes[position, 0]) if stop.wait_curve else None
-            time = _format_start(timelines.start_minutes[position, 0], request)
+            time = _format_start(timelines.start_minutes[position, 0], self.stops[index])
             estimates.append(
                 StopEstimate(id=request.id, status=status, time=time, wait_minutes=wait)
             )
@@ -136,15 +137,15 @@ class _DayPlan:
         )
 
 
-def _delay_until_own_time(resolved: ResolvedStop) -> Stop:
-    time = resolved.request.time
-    earliest_minute = max(resolved.stop.earliest_minute, parse_time(time) if time else 0)
+def _delay_until_requested_time(resolved: ResolvedStop) -> Stop:
+    earliest_minute = max(resolved.stop.earliest_minute, resolved.requested_minute or 0)
     return replace(resolved.stop, earliest_minute=earliest_minute)
 
 
-def _format_start(start_minute: float, request: StopRequest) -> str:
+def _format_start(start_minute: float, resolved: ResolvedStop) -> str:
     """Round down to a step, but not to before a time that the user gave and the stop keeps."""
     rounded_minute = start_minute - start_minute % TIME_STEP_MINUTES
-    if request.time and rounded_minute <= parse_time(request.time) <= start_minute:
-        return request.time
+    requested_minute = resolved.requested_minute
+    if requested_minute is not None and rounded_minute <= requested_minute <= start_minute:
+        return format_time(requested_minute)
     return format_time(rounded_minute)

@@ -6,6 +6,9 @@ from orlio.catalog.models import ParkId
 
 MINUTES_PER_HOUR = 60
 HOURS_PER_DAY = 24
+MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR
+DAY_ROLLOVER_MINUTE = 4 * MINUTES_PER_HOUR
+"""A time in a plan that is earlier than this belongs to the night at the end of the day."""
 
 
 @dataclass(frozen=True)
@@ -20,6 +23,12 @@ class OpeningHours:
 
     def count_open_minutes(self) -> int:
         return self.close_minute - self.open_minute
+
+    def parse_plan_time(self, time: str) -> int:
+        """Convert a stop's `HH:mm` to a minute of this park day: 00:30 follows the evening."""
+        minute = parse_time(time)
+        is_after_midnight = minute < min(DAY_ROLLOVER_MINUTE, self.open_minute)
+        return minute + MINUTES_PER_DAY if is_after_midnight else minute
 
 
 def _build_usual_hours(open_hour: int, close_hour: int) -> OpeningHours:

@@ -6,11 +6,12 @@ from contextlib import asynccontextmanager
 from datetime import timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, FastAPI, Query
+from fastapi import APIRouter, Depends, FastAPI, Query, Request
 
 from orlio.catalog.models import ParkId
 from orlio.clock import get_park_date
 from orlio.dependencies import ServicesDep
+from orlio.disconnects import cancel_on_disconnect
 from orlio.limits.dependencies import limit_per_install
 from orlio.planner.day_order import assign_days
 from orlio.planner.day_plan import estimate_day
@@ -62,11 +63,14 @@ async def estimate_timeline(services: ServicesDep, body: DayPlanRequest) -> Time
 
 
 @router.post("/plans/item-order", dependencies=[SUGGESTION_LIMIT])
-async def optimize_item_order(services: ServicesDep, body: DayPlanRequest) -> ItemOrderResponse:
+async def optimize_item_order(
+    request: Request, services: ServicesDep, body: DayPlanRequest
+) -> ItemOrderResponse:
     """Order a day's stops for the least time in line and on foot."""
     with services.optimizer_pool.reserve_slot():
         conditions = await load_conditions(services, body.park_id, body.date)
-        return await services.optimizer_pool.optimize_day(body, conditions)
+        with cancel_on_disconnect(request):
+            return await services.optimizer_pool.optimize_day(body, conditions)
 
 
 @router.post("/plans/day-order", dependencies=[SUGGESTION_LIMIT])

@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 from orlio.catalog.models import Attraction, Coordinates, ParkId, Restaurant, Service
 from orlio.catalog.service import find_attraction, find_restaurant
 from orlio.planner.conditions import ParkConditions
-from orlio.planner.hours import OpeningHours, parse_time
+from orlio.planner.hours import DAY_ROLLOVER_MINUTE, MINUTES_PER_DAY, OpeningHours, parse_time
 from orlio.planner.schemas import DefaultFigures, StopKind, StopRequest, StopStatus
 from orlio.planner.simulation import Stop, WaitCurve
 from orlio.planner.walking import DEFAULT_WALK_MINUTES
@@ -29,7 +29,7 @@ BREAKFAST = (parse_time("00:00"), parse_time("10:59"))
 LUNCH = (parse_time("11:00"), parse_time("13:59"))
 AFTERNOON = (parse_time("14:00"), parse_time("16:59"))
 DINNER = (parse_time("17:00"), parse_time("20:29"))
-LATE_EVENING = (parse_time("20:30"), parse_time("23:59"))
+LATE_EVENING = (parse_time("20:30"), MINUTES_PER_DAY + DAY_ROLLOVER_MINUTE)
 MEAL_PERIODS = (BREAKFAST, LUNCH, AFTERNOON, DINNER, LATE_EVENING)
 
 MealPeriod = tuple[int, int]
@@ -40,6 +40,7 @@ class ResolvedStop:
     """A requested stop with the figures that the simulation needs."""
 
     request: StopRequest
+    requested_minute: int | None
     stop: Stop
     location: Coordinates | None
     excluded_status: StopStatus | None
@@ -65,14 +66,14 @@ def resolve_stops(
         and not (isinstance(record, Restaurant) and record.service in ("snack", "bar"))
     ]
     first_minute = max(hours.open_minute, conditions.now_minute or 0)
-    meal_periods = dict(_assign_meal_periods(meals, first_minute, hours.close_minute))
+    meal_periods = dict(_assign_meal_periods(meals, first_minute, hours))
 
     resolved_stops = []
     for request, record in zip(requests, records, strict=True):
         curve = conditions.find_curve(record.id) if record else None
         stop = Stop(_estimate_duration(request.kind, record, curve), curve, first_minute)
-        if request.is_fixed_time and request.time:
-            minute = parse_time(request.time)
+        minute = hours.parse_plan_time(request.time) if request.time else None
+        if request.is_fixed_time and minute is not None:
             stop = replace(stop, earliest_minute=minute, latest_minute=minute, is_fixed=True)
         elif period := meal_periods.get(request.id):
             earliest_minute = max(period[0], first_minute)
@@ -83,27 +84,29 @@ def resolve_stops(
         resolved_stops.append(
             ResolvedStop(
                 request=request,
+                requested_minute=minute,
                 stop=stop,
                 location=location,
                 excluded_status=_find_excluded_status(stop, record, conditions),
-                default_figures=_list_default_figures(request, stop, location),
+                default_figures=_find_default_figures(request, stop, location),
             )
         )
     return resolved_stops
 
 
 def _assign_meal_periods(
-    meals: list[StopRequest], first_minute: int, close_minute: int
+    meals: list[StopRequest], first_minute: int, hours: OpeningHours
 ) -> Iterator[tuple[str, MealPeriod]]:
     """Yield (stop id, period). Meals with no time take lunch, then dinner, if those are free."""
     free_periods = [
         period
         for period in (LUNCH, DINNER)
-        if period[1] >= first_minute and period[0] < close_minute
+        if period[1] >= first_minute and period[0] < hours.close_minute
     ]
     for meal in meals:
         if meal.time:
-            period = next(period for period in MEAL_PERIODS if parse_time(meal.time) <= period[1])
+            minute = hours.parse_plan_time(meal.time)
+            period = next(period for period in MEAL_PERIODS if minute <= period[1])
             free_periods = [other for other in free_periods if other != period]
             yield meal.id, period
     yield from zip((meal.id for meal in meals if not meal.time), free_periods, strict=False)
@@ -136,7 +139,7 @@ def _find_excluded_status(
     return "closed" if is_closed_now or record.has_closure_on(conditions.date) else None
 
 
-def _list_default_figures(
+def _find_default_figures(
     request: StopRequest, stop: Stop, location: Coordinates | None
 ) -> DefaultFigures | None:
     is_forecast_missing = request.kind == "ride" and stop.wait_curve is None

@@ -95,3 +95,13 @@ def test_day_without_a_date_takes_the_quietest_free_date():
     [day] = assign_days(request, build_outlooks(), MONDAY)
 
     assert (day.date, day.reason.code) == (TUESDAY, "quietest_date")
+
+
+def test_day_does_not_move_to_a_free_date_in_the_past():
+    request = DayOrderRequest(
+        days=[{"id": "castle", "parkId": "magic-kingdom", "date": SATURDAY}], free_dates=[TUESDAY]
+    )
+
+    [day] = assign_days(request, build_outlooks(), WEDNESDAY)
+
+    assert day.date == SATURDAY

@@ -98,6 +98,19 @@ def test_reservation_at_the_edge_of_park_hours_is_kept(time):
     assert (stop.status, stop.time) == ("scheduled", time)
 
 
+@pytest.mark.parametrize("now_minute", [None, 14 * 60])
+@pytest.mark.parametrize("is_fixed_time", [True, False])
+@pytest.mark.parametrize("kind", ["show", "meal"])
+@pytest.mark.parametrize("time", ["00:00", "00:30"])
+def test_time_after_midnight_is_at_the_end_of_the_day(time, kind, is_fixed_time, now_minute):
+    conditions = replace(CONDITIONS, hours=OpeningHours(9 * 60, 25 * 60), now_minute=now_minute)
+    late_stop = {"kind": kind, "time": time, "isFixedTime": is_fixed_time}
+
+    _, stop = estimate_stops(SPACE, late_stop, conditions=conditions)
+
+    assert (stop.status, stop.time) == ("scheduled", time)
+
+
 def test_overlapping_fixed_times_name_the_missed_stop():
     meal = {"kind": "meal", "time": "12:00", "isFixedTime": True}
     show = {"kind": "show", "time": "12:10", "isFixedTime": True}

@@ -1,6 +1,8 @@
+import asyncio
 from dataclasses import replace
 from datetime import date, datetime, timedelta
 
+import httpx
 import pytest
 
 from orlio.catalog.models import ParkId
@@ -10,7 +12,7 @@ from orlio.planner.optimizer_pool import OptimizerPool
 from orlio.waits.models import ParkDay
 from orlio.waits.schemas import AttractionWait
 from orlio.waits.service import store_waits
-from tests.support.servers import open_client
+from tests.support.servers import INSTALL_HEADERS, open_client, wait_until
 from tests.support.waits import SPACE_MOUNTAIN_ID
 
 TODAY = "2027-01-12"
@@ -70,6 +72,25 @@ async def test_forecast_covers_published_hours_up_to_midnight(get_forecast, publ
     assert [wait["hour"] for wait in forecast["waits"]] == [18, 19, 20, 21, 22, 23]
 
 
+@pytest.mark.parametrize("day", ["2027-03-14", "2027-11-07"])
+async def test_hours_are_wall_clock_times_when_daylight_saving_changes(
+    get_forecast, publish_hours, day
+):
+    await publish_hours(day, 8, 22)
+
+    hours = (await get_forecast(date=day))["hours"]
+
+    assert (hours["openTime"], hours["closeTime"]) == ("08:00", "22:00")
+
+
+async def test_today_is_the_date_in_orlando(get_forecast, clock):
+    clock.set(datetime.fromisoformat("2027-01-13T01:00Z"))
+
+    forecast = await get_forecast()
+
+    assert (forecast["date"], forecast["currentHour"]) == (TODAY, 20)
+
+
 async def test_ride_without_history_has_no_forecast(get_forecast):
     forecast = await get_forecast("seaworld--mako")
 
@@ -121,7 +142,7 @@ async def test_ride_that_is_closed_today_is_named(client, post_wait):
     assert response.json()["timeline"]["stops"][0]["status"] == "closed"
 
 
-async def test_item_order_moves_the_headliner_before_lunch(client):
+async def test_item_order_moves_a_busy_ride_before_lunch(client):
     lunch = {"id": "lunch", "kind": "meal", "time": "12:30", "isFixedTime": True}
 
     response = await client.post("/plans/item-order", json=build_plan([lunch, SPACE_MOUNTAIN]))
@@ -137,6 +158,28 @@ async def test_full_optimizer_queue_answers_with_a_retryable_error(services):
         response = await client.post("/plans/item-order", json=build_plan([SPACE_MOUNTAIN]))
 
     assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+
+
+async def test_optimization_is_cancelled_when_its_client_disconnects(services, server_url):
+    states = []
+
+    async def block_until_cancelled(_request, _conditions):
+        states.append("waiting")
+        try:
+            await asyncio.Event().wait()
+        finally:
+            states.append("cancelled")
+
+    services.optimizer_pool.optimize_day = block_until_cancelled
+    async with httpx.AsyncClient(
+        base_url=server_url, headers=INSTALL_HEADERS, timeout=60
+    ) as client:
+        request = asyncio.create_task(client.post("/plans/item-order", json=build_plan([])))
+        await wait_until(lambda: states == ["waiting"])
+
+        request.cancel()
+
+        await wait_until(lambda: states == ["waiting", "cancelled"])
 
 
 async def test_day_order_avoids_a_published_early_closing(client, publish_hours):
