@@ -61,5 +61,9 @@ def is_from_trusted_proxy(connection: HTTPConnection, services: Services) -> boo
     # X-Forwarded-For address and port 0, which no TCP peer can have.
     if client.port == 0:
         return True
-    address = ip_address(client.host)
+    try:
+        address = ip_address(client.host)
+    except ValueError:
+        # A host that is no IP address can only have come from that header, too.
+        return True
     return any(address in network for network in services.settings.forwarded_allow_ips)

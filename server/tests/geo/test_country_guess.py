@@ -42,6 +42,10 @@ async def test_header_of_a_trusted_proxy_precedes_the_database(services, header_
     assert await guess_country(services, PROXY_ADDRESS, header_value) == "GB"
 
 
+async def test_header_counts_when_the_proxy_forwards_no_address(services):
+    assert await guess_country(services, "unknown", "GB") == "GB"
+
+
 async def test_header_of_any_other_peer_is_ignored(services):
     assert await guess_country(services, PUBLIC_ADDRESS, "GB") is None
 
