@@ -1,4 +1,4 @@
-"""Sends hostile and generated requests to every route. None may give a server error."""
+"""Sends malformed and generated requests to every route. None may give a server error."""
 
 import json
 from dataclasses import replace
@@ -24,7 +24,7 @@ JSON_PATHS = [path for path, sample in SAMPLES.items() if sample.body]
 QUERY_PATHS = [path for path, sample in SAMPLES.items() if sample.query]
 PLACEHOLDER = "value-under-test"
 
-HOSTILE_JSON_VALUES = [
+MALFORMED_JSON_VALUES = [
     "null",
     "true",
     "-1",
@@ -44,8 +44,8 @@ HOSTILE_JSON_VALUES = [
     "[" * 500 + "]" * 500,
     "[" * 20_000 + "]" * 20_000,
 ]
-HOSTILE_QUERY_VALUES = ["", "%00", "%ED%A0%80", "%FF%FE", "BRL%0A", "9" * 5_000, "9999-12-31"]
-HOSTILE_BODIES = [
+MALFORMED_QUERY_VALUES = ["", "%00", "%ED%A0%80", "%FF%FE", "BRL%0A", "9" * 5_000, "9999-12-31"]
+MALFORMED_BODIES = [
     ("application/json", b""),
     ("application/json", b"\xff\xfe\x00"),
     ("application/json", b'{"a":' * 10_000),
@@ -120,18 +120,18 @@ async def test_every_route_with_a_body_limits_its_size(client):
 
 
 @pytest.mark.parametrize("path", JSON_PATHS)
-async def test_hostile_value_in_any_field_is_handled(client, path):
+async def test_malformed_value_in_any_field_is_handled(client, path):
     for body in insert_placeholder(SAMPLES[path].body):
-        for value in HOSTILE_JSON_VALUES:
+        for value in MALFORMED_JSON_VALUES:
             content = json.dumps(body).replace(f'"{PLACEHOLDER}"', value)
 
             assert_is_handled(await post_content(client, path, content))
 
 
 @pytest.mark.parametrize("path", QUERY_PATHS)
-async def test_hostile_value_in_any_query_parameter_is_handled(client, path):
+async def test_malformed_value_in_any_query_parameter_is_handled(client, path):
     for parameter in OPENAPI["paths"][path]["get"]["parameters"]:
-        for value in HOSTILE_QUERY_VALUES:
+        for value in MALFORMED_QUERY_VALUES:
             query = SAMPLES[path].query | {parameter["name"]: value}
             query_text = "&".join(f"{name}={text}" for name, text in query.items())
 
@@ -140,7 +140,7 @@ async def test_hostile_value_in_any_query_parameter_is_handled(client, path):
 
 @pytest.mark.parametrize("path", [*JSON_PATHS, "/ocr"])
 async def test_malformed_body_is_handled(client, path):
-    for content_type, content in HOSTILE_BODIES:
+    for content_type, content in MALFORMED_BODIES:
         assert_is_handled(await post_content(client, path, content, content_type))
 
 

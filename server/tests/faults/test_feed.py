@@ -1,5 +1,6 @@
 import asyncio
 from dataclasses import replace
+from types import SimpleNamespace
 
 import pytest
 from fastapi import FastAPI
@@ -45,7 +46,15 @@ async def services(services, hanging_responses, monkeypatch):
 
 
 async def test_hanging_park_times_out_and_the_others_are_stored(services, session):
-    await refresh_waits(services)
+    async def fetch_document(feed_id, resource):
+        if feed_id == get_park(ParkId.EPCOT).feed_id:
+            return await services.wait_feed.fetch_document(feed_id, resource)
+        # These skip HTTP, so that a busy machine cannot make them time out as well.
+        return {"liveData": [create_live_row()]}
+
+    wait_feed = SimpleNamespace(is_sample=False, fetch_document=fetch_document)
+
+    await refresh_waits(replace(services, wait_feed=wait_feed))
 
     assert set(ParkId) - set(await session.exec(select(WaitSnapshot.park_id))) == {"epcot"}
 

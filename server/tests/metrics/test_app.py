@@ -14,7 +14,7 @@ from tests.support.servers import open_client
 from tests.support.waits import StubWaitFeed
 
 
-async def scrape(services, name):
+async def scrape_metric(services, name):
     """Return the samples of metric `name`, keyed by their sorted label values."""
     async with open_client(create_metrics_app(services)) as client:
         response = await client.get("/metrics")
@@ -40,7 +40,7 @@ async def test_age_counts_from_the_last_success(
     await run_job(job, replace(services, wait_feed=StubWaitFeed()))
     clock.advance(seconds=90)
 
-    ages = await scrape(services, name)
+    ages = await scrape_metric(services, name)
 
     assert (ages[updated_label,], ages[missing_label,]) == (90, math.inf)
 
@@ -48,7 +48,7 @@ async def test_age_counts_from_the_last_success(
 async def test_unreachable_database_is_reported(settings, tmp_path):
     settings = settings.model_copy(update={"database_url": f"postgresql:///orlio?host={tmp_path}"})
 
-    assert await scrape(create_services(settings), "orlio_database_up") == {(): 0}
+    assert await scrape_metric(create_services(settings), "orlio_database_up") == {(): 0}
 
 
 async def test_requests_of_an_api_process_are_exported(
@@ -65,6 +65,6 @@ async def test_requests_of_an_api_process_are_exported(
         api.process.terminate()
         api.process.wait()
 
-    counts = await scrape(services, "orlio_request_duration_seconds_count")
+    counts = await scrape_metric(services, "orlio_request_duration_seconds_count")
 
     assert counts == {("/health", "200"): 2, ("404", "unmatched"): 1}

@@ -42,11 +42,11 @@ class DatabaseProxy:
         database_reader, database_writer = await connecting
         self._writers |= {client_writer, database_writer}
         await asyncio.gather(
-            self._forward(client_reader, database_writer),
-            self._forward(database_reader, client_writer),
+            self._forward_bytes(client_reader, database_writer),
+            self._forward_bytes(database_reader, client_writer),
         )
 
-    async def _forward(self, reader, writer):
+    async def _forward_bytes(self, reader, writer):
         with contextlib.suppress(ConnectionError), contextlib.closing(writer):
             while chunk := await reader.read(65_536):
                 await self.is_forwarding.wait()
