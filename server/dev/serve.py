@@ -32,7 +32,7 @@ async def _run_jobs_on_timer(services: Services) -> None:
             await run_job(job, services, only_if_due=True)
 
 
-async def _serve(settings: Settings, host: str, port: int) -> None:
+async def _run_server(settings: Settings, host: str, port: int) -> None:
     services = create_development_services(settings)
     await _load_initial_data(services)
     # The browser preview is served from another origin.
@@ -63,7 +63,7 @@ def main(host: str, port: int) -> None:
     create_database(settings.database_url)
     configure_logging(settings.log_level)
     with contextlib.suppress(KeyboardInterrupt):
-        asyncio.run(_serve(settings, host, port))
+        asyncio.run(_run_server(settings, host, port))
 
 
 if __name__ == "__main__":

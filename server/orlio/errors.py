@@ -38,8 +38,11 @@ class ErrorResponse(ApiSchema):
     resets_at: datetime | None = None
 
 
-class ApiError(Exception):
-    """An error that a route or a dependency raises to answer with `ErrorResponse`."""
+class ApiError(HTTPException):
+    """An error that a route or a dependency raises to answer with `ErrorResponse`.
+
+    FastAPI replaces any error but an `HTTPException` with a 400 while it reads a body.
+    """
 
     def __init__(
         self,
@@ -50,10 +53,8 @@ class ApiError(Exception):
         resets_at: datetime | None = None,
         headers: Mapping[str, str] | None = None,
     ) -> None:
-        super().__init__(message)
-        self.status_code = status_code
+        super().__init__(status_code, message, headers)
         self.body = ErrorResponse(code=code, message=message, resets_at=resets_at)
-        self.headers = headers
 
     def to_response(self) -> Response:
         content = self.body.model_dump_json(exclude_none=True)
@@ -91,7 +92,6 @@ async def _handle_error(_connection: HTTPConnection, error: Exception) -> Respon
 def add_error_handlers(app: FastAPI) -> None:
     """Answer every expected error with `ErrorResponse`, on HTTP and on WebSocket handshakes."""
     for error_type in (
-        ApiError,
         HTTPException,
         RequestValidationError,
         WebSocketRequestValidationError,

@@ -55,6 +55,6 @@ def configure_logging(level: str, stream: TextIO | None = None) -> None:
         logging.getLogger(name).setLevel(logging.WARNING)
     logging.getLogger("uvicorn").handlers = [handler]
     logging.getLogger("uvicorn").propagate = False
-    # Uvicorn's access log names the client address; RequestMiddleware logs requests instead.
+    # Uvicorn's access log names the client address; RequestLogMiddleware logs requests instead.
     logging.getLogger("uvicorn.access").handlers = []
     logging.getLogger("uvicorn.access").propagate = False

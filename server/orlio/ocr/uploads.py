@@ -4,7 +4,6 @@ from collections.abc import Callable, Coroutine
 
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
-from starlette.exceptions import HTTPException
 from starlette.formparsers import MultiPartParser
 from starlette.types import Message
 
@@ -45,11 +44,6 @@ class UploadRoute(APIRoute):
 
             try:
                 return await handle_request(Request(request.scope, receive_within_limit))
-            except HTTPException as error:
-                # FastAPI wraps any error that interrupts the body in a 400.
-                if isinstance(error.__cause__, OcrBusyError):
-                    raise error.__cause__ from None
-                raise
             finally:
                 self.buffered_byte_count -= received_byte_count
 

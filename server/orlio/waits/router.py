@@ -62,7 +62,7 @@ async def _reserve_socket(websocket: WebSocket, install_id: InstallIdDep) -> Asy
     ],
 )
 async def stream_waits(websocket: WebSocket, park_id: ParkIdQuery, services: ServicesDep) -> None:
-    """Send a park's waits on connect and on each change, until the client closes or speaks."""
+    """Send a park's waits on connect and on each change. Any client message ends the socket."""
     # Loading before the handshake turns an unreachable database into an HTTP 503.
     await services.wait_cache.get_json(park_id)
     # A browser fails the handshake unless the server selects one of its subprotocols.
