@@ -12,6 +12,7 @@ import { usePurchaseSynchronization } from './hooks/usePurchaseSynchronization';
 import { useStorageFailureToast } from './hooks/useStorageFailureToast';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services';
+import { ThemeProvider } from './theme/ThemeProvider';
 
 export interface AppProps {
   services: Services;
@@ -32,7 +33,9 @@ export function AppContent({ services }: AppProps): ReactNode {
     <GestureHandlerRootView>
       {state.status === 'failed' && (
         <I18nextProvider i18n={state.i18n}>
-          <ErrorScreen onRetry={reopenSession} />
+          <ThemeProvider appearance="system" language={state.language}>
+            <ErrorScreen onRetry={reopenSession} />
+          </ThemeProvider>
         </I18nextProvider>
       )}
       {state.status === 'open' && (

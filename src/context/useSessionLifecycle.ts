@@ -1,5 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 import { useCallback, useEffect, useState } from 'react';
+import type { Language } from '../domain/languages';
 import { findPreferredLanguage } from '../domain/languages';
 import { createI18n } from '../i18n/i18n';
 import type { Services } from '../services';
@@ -7,14 +8,16 @@ import type { Session } from './session';
 import { openSession } from './session';
 
 type SessionState =
-  { status: 'opening' } | { status: 'open'; session: Session } | { status: 'failed'; i18n: I18n };
+  | { status: 'opening' }
+  | { status: 'open'; session: Session }
+  | { status: 'failed'; i18n: I18n; language: Language };
 
 async function tryOpenSession(services: Services): Promise<SessionState> {
   try {
     return { status: 'open', session: await openSession(services) };
   } catch {
-    const i18n = await createI18n(findPreferredLanguage(services.device.locales));
-    return { status: 'failed', i18n };
+    const language = findPreferredLanguage(services.device.locales);
+    return { status: 'failed', i18n: await createI18n(language), language };
   }
 }
 

@@ -19,6 +19,7 @@ import { createUseStyles, ThemeContext, useTheme } from '../../theme/useTheme';
 
 /** The ground colour of the skyline illustration, which the stub continues. */
 const STUB_COLOR = '#06281D';
+const SKYLINE_ASPECT_RATIO = 354 / 200;
 const NOTCH_SIZE = 20;
 
 const BADGES = {
@@ -151,7 +152,12 @@ const useStyles = createUseStyles(({ colors }) => ({
     backgroundColor: colors.brandSurface,
   },
   skyline: { flexGrow: 1, minHeight: 136 },
-  skylineArtwork: { position: 'absolute', inset: 0 },
+  skylineArtwork: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    aspectRatio: SKYLINE_ASPECT_RATIO,
+  },
   titleRow: {
     zIndex: 1,
     flexDirection: 'row',

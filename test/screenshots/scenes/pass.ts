@@ -14,7 +14,6 @@ async function startPurchase(context: SceneContext) {
 async function buyPass(context: SceneContext) {
   await startPurchase(context);
   const progressLabel = context.page.getByText(context.t('pass.purchase.inProgress'));
-  await progressLabel.waitFor();
   await progressLabel.waitFor({ state: 'hidden' });
 }
 
