@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createRiskZone } from '../../../../dev/fakes/createRiskZone';
 import { SAMPLE_POSITIONS } from '../../../../dev/fakes/samplePositions';
 import { createTestServices } from '../../../../test/createTestServices';
@@ -30,7 +30,7 @@ test.each([
   const services = await renderWithServerZone();
   await screen.findByText(HIGH_RISK_TITLE);
   services.apis.zones.result = result;
-  services.clock.advanceBy(DAY_MS);
+  act(() => services.clock.advanceBy(DAY_MS));
   const getZones = jest.spyOn(services.apis.zones, 'getZones');
 
   await restartApp(services, 'Parking');
