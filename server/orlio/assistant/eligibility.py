@@ -82,9 +82,16 @@ def select_riders(question: Question, party: Sequence[Rider]) -> list[Rider]:
     return sorted(dict.fromkeys(_list_riders(question, party)), key=estimate_height_range)
 
 
+def _is_plausible_height(height_cm: float, age: int) -> bool:
+    """Return whether `height_cm` is at most the 95th percentile of the next age in the table."""
+    stature = next((row for row in list_statures() if row.age > age), None)
+    return stature is None or height_cm <= stature.p95_cm
+
+
 def _list_riders(question: Question, party: Sequence[Rider]) -> list[Rider]:
     ages, heights_cm = question.measurements.ages, question.measurements.heights_cm
-    if len(ages) == len(heights_cm) == 1:
+    # "My 4-year-old and my 130 cm son" are two riders.
+    if len(ages) == len(heights_cm) == 1 and _is_plausible_height(heights_cm[0], ages[0]):
         return [Rider(ages[0], heights_cm[0])]
     if ages or heights_cm:
         riders = [Rider(height_cm=height_cm) for height_cm in heights_cm]

@@ -35,6 +35,11 @@ class AttractionState:
     is_available: bool
     """It is operating or, without current waits, not known to be closed."""
 
+    @property
+    def can_be_offered(self) -> bool:
+        """It is available, and no rider is known to be outside its height limits."""
+        return self.is_available and self.eligibility <= Eligibility.MEASURE_FIRST
+
     def to_card(self) -> AttractionCard:
         inches = self.attraction.min_height_inches
         return AttractionCard(

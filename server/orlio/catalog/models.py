@@ -134,7 +134,7 @@ class Attraction(CatalogRecord):
     cautions: tuple[Caution, ...] = ()
     closure: Closure | None = None
     may_be_closed: bool = False
-    """Last seen closed, with no reopening date. It is offered only once the feed reports it."""
+    """Seasonal, or closed with no reopening date. It is offered only once the feed reports it."""
     feed_ids: tuple[str, ...] = ()
     """Entity ids in the wait feed. A seasonal overlay has an id of its own."""
     feed_names: tuple[str, ...] = ()

@@ -11,7 +11,7 @@ from orlio.waits.service import store_waits
 
 
 @pytest.fixture
-def ask(client):
+def ask_question(client):
     async def post_question(question, **overrides):
         body = {"parkId": "magic-kingdom", "language": "en", "partyAges": [], "question": question}
         response = await client.post("/assistant", json=body | overrides)

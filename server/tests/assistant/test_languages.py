@@ -91,9 +91,7 @@ def test_any_question_gets_a_text_within_the_length_limit(facts_and_answer):
 @settings(max_examples=500)
 @given(draw_answer())
 def test_no_answer_offers_a_closed_or_too_tall_ride(facts_and_answer):
-    facts, answer = facts_and_answer
+    _, answer = facts_and_answer
 
-    offers = [state for state in answer.cards if state not in facts.named_states]
-
-    assert all(state.is_available for state in offers)
-    assert all(state.eligibility <= Eligibility.MEASURE_FIRST for state in offers)
+    assert all(state.is_available for state in answer.cards)
+    assert all(state.eligibility <= Eligibility.MEASURE_FIRST for state in answer.cards)

@@ -5,7 +5,7 @@ from hypothesis import strategies as st
 from orlio.assistant.parsing.question import parse_question
 
 
-def read(text, language="en"):
+def parse_measurements(text, language="en"):
     return parse_question(text, language, park_id=None).measurements
 
 
@@ -29,12 +29,18 @@ def read(text, language="en"):
         ("en", "39.5 inches", 100.33),
         ("en", "my son is 43, can he ride", 109.22),
         ("en", "107cm", 107),
+        ("en", "he is forty two inches", 106.68),
+        ("es", "mide un metro veinticinco", 125),
+        ("pt", "tem um metro e vinte e cinco", 125),
+        ("fr", "il mesure un mètre dix-huit", 118),
+        ("de", "er ist ein Meter fünfundzwanzig", 125),
+        ("it", "è alta un metro e ventotto", 128),
         ("ja", "身長９５センチ", 95),
         ("ja", "1メートル10センチ", 110),
     ],
 )
 def test_height_is_read_in_centimetres(language, text, expected_cm):
-    assert read(text, language).heights_cm == (expected_cm,)
+    assert parse_measurements(text, language).heights_cm == (expected_cm,)
 
 
 @pytest.mark.parametrize(
@@ -49,7 +55,7 @@ def test_height_is_read_in_centimetres(language, text, expected_cm):
     ],
 )
 def test_other_number_is_not_a_height(text):
-    assert read(text).heights_cm == ()
+    assert parse_measurements(text).heights_cm == ()
 
 
 @pytest.mark.parametrize(
@@ -57,6 +63,7 @@ def test_other_number_is_not_a_height(text):
     [
         ("en", "rides for age 5", (5,)),
         ("en", "my 3yo", (3,)),
+        ("de", "zweieinhalb Jahre alt", (2,)),
         ("en", "a six-year-old", (6,)),
         ("en", "the kids are 4 and 7", (4, 7)),
         ("en", "a 3.5 year old", (3,)),
@@ -74,7 +81,7 @@ def test_other_number_is_not_a_height(text):
     ],
 )
 def test_ages_are_read(language, text, expected):
-    assert read(text, language).ages == expected
+    assert parse_measurements(text, language).ages == expected
 
 
 @pytest.mark.parametrize(
@@ -89,7 +96,7 @@ def test_ages_are_read(language, text, expected):
     ],
 )
 def test_other_number_is_not_an_age(language, text):
-    assert read(text, language).ages == ()
+    assert parse_measurements(text, language).ages == ()
 
 
 @given(st.integers(50, 199), st.sampled_from(["{cm}cm", "{m}m{rest:02}", "{m},{rest:02} m"]))
@@ -98,4 +105,25 @@ def test_metric_notations_give_the_same_height(height_cm, notation):
 
     text = notation.format(cm=height_cm, m=metres, rest=rest)
 
-    assert read(text).heights_cm == (height_cm,)
+    assert parse_measurements(text).heights_cm == (height_cm,)
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected_cm"),
+    [
+        ("en", "he is almost 40 inches", 100.6),
+        ("en", "my son is just under 44, can he ride", 110.76),
+        ("es", "mide casi 1,20", 119),
+        ("ja", "100cm弱", 99),
+    ],
+)
+def test_upper_bound_of_a_height_is_one_centimetre_less(language, text, expected_cm):
+    assert parse_measurements(text, language).heights_cm == (expected_cm,)
+
+
+@pytest.mark.parametrize(
+    ("language", "text"),
+    [("en", "my son is nearly 5"), ("fr", "elle a presque 5 ans"), ("ja", "もうすぐ5歳")],
+)
+def test_upper_bound_of_an_age_is_one_year_less(language, text):
+    assert parse_measurements(text, language).ages == (4,)

@@ -5,7 +5,7 @@ from orlio.assistant.schemas import Turn
 from orlio.catalog.models import ParkId
 
 
-def parse(text, language="en", park_id="magic-kingdom", previous=None):
+def parse_text(text, language="en", park_id="magic-kingdom", previous=None):
     history = [Turn(role="user", text=previous)] if previous else []
     return parse_question(text, language, ParkId(park_id), history)
 
@@ -31,7 +31,7 @@ def list_names(question):
     ],
 )
 def test_intent_is_recognized(language, text, expected):
-    assert parse(text, language).intent == expected
+    assert parse_text(text, language).intent == expected
 
 
 @pytest.mark.parametrize(
@@ -44,7 +44,7 @@ def test_intent_is_recognized(language, text, expected):
     ],
 )
 def test_longest_phrase_decides(text, expected):
-    assert parse(text).intent == expected
+    assert parse_text(text).intent == expected
 
 
 @pytest.mark.parametrize(
@@ -58,15 +58,15 @@ def test_longest_phrase_decides(text, expected):
     ],
 )
 def test_background_does_not_decide_the_intent(text, expected):
-    assert parse(text).intent == expected
+    assert parse_text(text).intent == expected
 
 
 def test_misspelled_cue_is_corrected():
-    assert parse("any good resturaunts").intent == "dining"
+    assert parse_text("any good resturaunts").intent == "dining"
 
 
 def test_question_in_another_language_than_the_request_is_understood():
-    assert parse("donde podemos comer", language="ja").intent == "dining"
+    assert parse_text("donde podemos comer", language="ja").intent == "dining"
 
 
 @pytest.mark.parametrize(
@@ -84,7 +84,7 @@ def test_question_in_another_language_than_the_request_is_understood():
     ],
 )
 def test_ride_is_recognized_as_visitors_write_it(language, text, expected):
-    assert list_names(parse(text, language)) == [expected]
+    assert list_names(parse_text(text, language)) == [expected]
 
 
 @pytest.mark.parametrize(
@@ -96,21 +96,21 @@ def test_ride_is_recognized_as_visitors_write_it(language, text, expected):
     ],
 )
 def test_shared_nickname_means_the_ride_of_the_current_park(park_id, expected):
-    assert list_names(parse("harry potter wait", park_id=park_id)) == [expected]
+    assert list_names(parse_text("harry potter wait", park_id=park_id)) == [expected]
 
 
 def test_theme_yields_to_a_specific_name():
-    question = parse("star wars falcon wait", park_id="hollywood-studios")
+    question = parse_text("star wars falcon wait", park_id="hollywood-studios")
 
     assert list_names(question) == ["Millennium Falcon: Smugglers Run"]
 
 
 def test_disliked_ride_is_not_the_subject():
-    assert list_names(parse("my son hates tron, what can he ride")) == []
+    assert list_names(parse_text("my son hates tron, what can he ride")) == []
 
 
 def test_follow_up_with_a_name_keeps_the_intent():
-    question = parse("and tron?", previous="how tall for space mountain")
+    question = parse_text("and tron?", previous="how tall for space mountain")
 
     assert (question.intent, list_names(question)) == (
         "height_requirement",
@@ -120,9 +120,23 @@ def test_follow_up_with_a_name_keeps_the_intent():
 
 @pytest.mark.parametrize("text", ["is it scary?", "he's 110 cm"])
 def test_follow_up_without_a_name_keeps_the_ride(text):
-    assert list_names(parse(text, previous="how tall for space mountain")) == ["Space Mountain"]
+    assert list_names(parse_text(text, previous="how tall for space mountain")) == [
+        "Space Mountain"
+    ]
 
 
 @pytest.mark.parametrize("text", ["shortest waits now", "rides for age 5", "is there a short line"])
 def test_new_question_does_not_inherit_the_ride(text):
-    assert list_names(parse(text, previous="how tall for space mountain")) == []
+    assert list_names(parse_text(text, previous="how tall for space mountain")) == []
+
+
+@pytest.mark.parametrize(
+    ("language", "text"),
+    [("es", "donde no haya tanta cola"), ("it", "dove non c e troppa fila")],
+)
+def test_negated_wait_asks_for_the_shortest_waits(language, text):
+    assert parse_text(text, language).intent == "shortest_waits"
+
+
+def test_question_about_what_follows_a_ride_asks_for_the_next_ride():
+    assert parse_text("depois do tron vou onde", "pt").intent == "next_ride"

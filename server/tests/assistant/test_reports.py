@@ -128,9 +128,9 @@ async def test_report_is_deleted_after_90_days(report, services, session, clock,
 
 @pytest.mark.parametrize(("days", "expected"), [(1, 1), (2, 0)])
 async def test_message_count_is_deleted_after_the_next_day(
-    ask, services, session, clock, days, expected
+    ask_question, services, session, clock, days, expected
 ):
-    await ask("Where to eat?")
+    await ask_question("Where to eat?")
     clock.advance(days=days)
 
     await prune_assistant(services)

@@ -15,10 +15,10 @@ async def use_messages(client, count):
     return await asyncio.gather(*(client.post("/assistant", json=BODY) for _ in range(count)))
 
 
-async def test_answer_streams_the_events_of_the_contract(ask, set_waits):
+async def test_answer_streams_the_events_of_the_contract(ask_question, set_waits):
     await set_waits({"Space Mountain": 55})
 
-    reply = await ask("How long is the wait for Space Mountain?")
+    reply = await ask_question("How long is the wait for Space Mountain?")
 
     assert reply.event_names == ["start", "delta", "attractions", "done"]
     assert reply.start == {
@@ -45,10 +45,12 @@ async def test_answer_streams_the_events_of_the_contract(ask, set_waits):
     ]
 
 
-async def test_japanese_question_about_a_4_year_old_gets_a_stamped_japanese_reply(ask, set_waits):
+async def test_japanese_question_about_a_4_year_old_gets_a_stamped_japanese_reply(
+    ask_question, set_waits
+):
     await set_waits({"Dumbo the Flying Elephant": 15})
 
-    reply = await ask("４歳の子が乗れるアトラクションは？", language="ja")
+    reply = await ask_question("４歳の子が乗れるアトラクションは？", language="ja")
 
     assert reply.text == (
         "4歳のお子さまには、まずDumbo the Flying Elephantがおすすめです。"
@@ -57,10 +59,10 @@ async def test_japanese_question_about_a_4_year_old_gets_a_stamped_japanese_repl
     assert reply.start["waitsAsOf"] == "2027-01-12T19:05:00Z"
 
 
-async def test_answer_that_uses_no_waits_has_no_stamp(ask, set_waits):
+async def test_answer_that_uses_no_waits_has_no_stamp(ask_question, set_waits):
     await set_waits({"Space Mountain": 55})
 
-    reply = await ask("Where can I rent a stroller?")
+    reply = await ask_question("Where can I rent a stroller?")
 
     assert (reply.start["waitsAsOf"], reply.start["attribution"]) == (None, None)
 
@@ -70,10 +72,10 @@ class TestInDevelopment:
     def services(self, services):
         return replace(services, is_sample_data_allowed=True)
 
-    async def test_answer_from_a_stand_in_feed_is_marked_as_a_sample(self, ask, set_waits):
+    async def test_answer_from_a_stand_in_feed_is_marked_as_a_sample(self, ask_question, set_waits):
         await set_waits({"Space Mountain": 55}, is_sample=True)
 
-        reply = await ask("Shortest waits now")
+        reply = await ask_question("Shortest waits now")
 
         assert reply.start["isSample"] is True
 
@@ -101,10 +103,10 @@ async def test_invalid_request_is_rejected(client, overrides):
     assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
 
 
-async def test_longest_question_with_the_longest_history_is_answered(ask):
+async def test_longest_question_with_the_longest_history_is_answered(ask_question):
     history = [{"role": role, "text": "待" * 2_000} for role in ["user", "assistant"] * 5]
 
-    reply = await ask("待" * 2_000, language="ja", history=history)
+    reply = await ask_question("待" * 2_000, language="ja", history=history)
 
     assert reply.event_names[-1] == "done"
 
@@ -127,11 +129,11 @@ async def test_daily_limit_names_the_next_midnight_in_orlando(client):
 @pytest.mark.parametrize(
     ("time", "expected"), [("2027-01-13T01:00Z", 58), ("2027-01-13T05:00Z", 59)]
 )
-async def test_count_resets_at_midnight_in_orlando(ask, clock, time, expected):
-    await ask("Where to eat?")
+async def test_count_resets_at_midnight_in_orlando(ask_question, clock, time, expected):
+    await ask_question("Where to eat?")
     clock.set(datetime.fromisoformat(time))
 
-    reply = await ask("Where to eat?")
+    reply = await ask_question("Where to eat?")
 
     assert reply.start["remainingMessageCount"] == expected
 
@@ -144,7 +146,9 @@ async def test_each_install_has_its_own_limit(client):
     assert response.status_code == 200
 
 
-async def test_request_that_fails_on_the_server_is_not_counted(ask, client, services, monkeypatch):
+async def test_request_that_fails_on_the_server_is_not_counted(
+    ask_question, client, services, monkeypatch
+):
     async def fail_to_get_waits(_park_id: ParkId):
         raise ApiError(503, "service_unavailable", "The waits could not be loaded.")
 
@@ -152,6 +156,6 @@ async def test_request_that_fails_on_the_server_is_not_counted(ask, client, serv
         patch.setattr(services.wait_cache, "get_waits", fail_to_get_waits)
         failure = await client.post("/assistant", json=BODY)
 
-    reply = await ask("Where to eat?")
+    reply = await ask_question("Where to eat?")
 
     assert (failure.status_code, reply.start["remainingMessageCount"]) == (503, 59)

@@ -1,5 +1,6 @@
 """An answer under construction."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass, field
 
 from orlio.assistant.builtin.translator import Translator, format_park_time
@@ -31,6 +32,18 @@ class Answer:
 
     def add_notice(self, key: str, **values: object) -> None:
         self.add_text(self.translator.translate(key, **values), is_notice=True)
+
+    def add_cards(self, states: Iterable[AttractionState]) -> None:
+        """Add a card for each of `states` that can be offered.
+
+        This also applies to a ride that the question names, since the name may have been misread.
+        """
+        self.cards += [state for state in states if state.can_be_offered]
+
+    def add_other_options(self, names: list[str]) -> None:
+        if names:
+            key = "other_option" if len(names) == 1 else "other_options"
+            self.add_sentence(key, names=self.translator.format_list(names))
 
     def start_paragraph(self) -> None:
         self.paragraphs.append([])

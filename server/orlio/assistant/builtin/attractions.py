@@ -29,7 +29,7 @@ def _add_alternative(answer: Answer, facts: Facts) -> None:
         answer.start_paragraph()
         answer.add_sentence("alternative_ride", ride=state.attraction.name)
         answer.add_wait(facts, state)
-        answer.cards.append(state)
+        answer.add_cards([state])
 
 
 def answer_retired_attraction(answer: Answer, facts: Facts, retired: RetiredAttraction) -> None:
@@ -136,7 +136,7 @@ def answer_ride_wait(answer: Answer, facts: Facts) -> None:
         add_height_warning(answer, facts, state.attraction)
         add_other_park(answer, facts, state.attraction.name)
         answer.start_paragraph()
-    answer.cards += states
+    answer.add_cards(states)
     if not any(state.is_available for state in states):
         _add_alternative(answer, facts)
 
@@ -144,9 +144,11 @@ def answer_ride_wait(answer: Answer, facts: Facts) -> None:
 def answer_ride_suitability(answer: Answer, facts: Facts) -> None:
     """Say whether the riders may ride and, if asked, what the ride is like."""
     states = facts.named_states[:MAX_NAMED_ATTRACTIONS]
+    question = facts.question
+    is_about_height = question.has_cue(Cue.HEIGHT) or bool(question.measurements.heights_cm)
     for state in states:
         _add_height_rules(answer, facts, state)
-        if facts.question.has_cue(Cue.SCARY, Cue.GENTLE) or not facts.question.has_cue(Cue.HEIGHT):
+        if question.has_cue(Cue.SCARY, Cue.GENTLE) or not is_about_height:
             _add_description(answer, state.attraction)
         add_other_park(answer, facts, state.attraction.name)
         if facts.has_current_waits and state.status not in (
@@ -155,6 +157,6 @@ def answer_ride_suitability(answer: Answer, facts: Facts) -> None:
         ):
             add_status(answer, facts, state)
         answer.start_paragraph()
-    answer.cards += [row for row in states if row.eligibility <= Eligibility.MEASURE_FIRST]
+    answer.add_cards(states)
     if not answer.cards:
         _add_alternative(answer, facts)

@@ -108,8 +108,7 @@ def answer_dining(answer: Answer, facts: Facts) -> None:
         # The catalog has no allergen data, so a restaurant is then only a place to ask.
         key = "ask_at_restaurant" if has_cue(Cue.ALLERGY, Cue.DIET) else "eat_at"
         answer.add_sentence(key, restaurant=best)
-        if others:
-            answer.add_sentence("other_options", names=answer.translator.format_list(others))
+        answer.add_other_options(others)
         add_other_park(answer, facts, restaurants[0].name)
 
     if restaurants[0].service == "table_service":

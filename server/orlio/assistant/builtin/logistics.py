@@ -24,11 +24,20 @@ _RIDE_TOPICS = {
 }
 
 
+def _list_lost_topics(question: Question) -> list[Topic]:
+    if not question.is_about_rider:
+        return [Topic.LOST_ITEMS]
+    # "My son lost his hat" has the same cues as "I lost my son, he wears a hat".
+    if question.has_cue(Cue.BELONGING):
+        return [Topic.LOST_CHILD, Topic.LOST_ITEMS]
+    return [Topic.LOST_CHILD]
+
+
 def list_topics(question: Question) -> list[Topic]:
     topics = []
     for cue in filter(question.has_cue, TOPIC_CUES):
         if cue is Cue.LOST:
-            topics.append(Topic.LOST_CHILD if question.is_about_rider else Topic.LOST_ITEMS)
+            topics += _list_lost_topics(question)
         else:
             topics.append(Topic(cue.value))
     is_food = question.has_cue(Cue.FOOD, Cue.MEALTIME, Cue.WATER, *FOOD_BY_CUE)

@@ -38,14 +38,14 @@ def _add_next_stop(answer: Answer, facts: Facts) -> bool:
             answer.add_wait(facts, state)
             add_wait_comparison(answer, state)
             add_measure_first(answer, facts, [state])
-            answer.cards.append(state)
+            answer.add_cards([state])
         return True
     return False
 
 
 def _list_named_choices(facts: Facts) -> list[AttractionState]:
     """Return the possible rides of a question such as "Tron or Space Mountain first?"."""
-    if facts.question.is_moving_on or facts.question.has_cue(Cue.FINISHED):
+    if facts.question.asks_for_other_ride or facts.question.has_cue(Cue.FINISHED):
         return []
     return [
         row

@@ -18,23 +18,26 @@ UNKNOWN_WALK_MINUTES = 8
 APPEAL_WEIGHT = 6
 WAIT_WEIGHT = 0.6
 AGE_MISMATCH_PENALTY = 12
+YOUNG_CHILD_RIDE_PENALTY = 40
 MAX_YOUNG_CHILD_AGE = 6
 MIN_OLDER_CHILD_AGE = 10
 MIN_SENIOR_AGE = 65
+
+_YOUNG_CHILD_CATEGORIES = ("carousel", "spinner", "tower", "train")
 
 
 def is_gentle(attraction: Attraction) -> bool:
     return attraction.intensity == "gentle" and "scary" not in attraction.cautions
 
 
-def _suits_timid_rider(attraction: Attraction) -> bool:
+def _is_free_of_scary_effects(attraction: Attraction) -> bool:
     has_dark_or_noise = not {"dark", "loud"}.isdisjoint(attraction.cautions)
     return is_gentle(attraction) and not has_dark_or_noise and attraction.category != "dark_ride"
 
 
 _FILTER_BY_CUE: dict[Cue, Callable[[Attraction], bool]] = {
     Cue.GENTLE: is_gentle,
-    Cue.SCARY: _suits_timid_rider,
+    Cue.SCARY: _is_free_of_scary_effects,
     Cue.COASTER: lambda attraction: attraction.category == "coaster",
     Cue.THRILL: lambda attraction: attraction.intensity != "gentle",
 }
@@ -61,9 +64,10 @@ def get_expected_wait(state: AttractionState) -> int:
     return state.attraction.typical_wait_minutes or DEFAULT_TYPICAL_WAIT_MINUTES
 
 
-def _narrow_states(
+def _filter_preferred(
     states: list[AttractionState], is_preferred: Callable[[Attraction], bool]
 ) -> list[AttractionState]:
+    """Return the states that satisfy `is_preferred`, or all of `states` if none does."""
     return [state for state in states if is_preferred(state.attraction)] or states
 
 
@@ -96,11 +100,16 @@ def apply_preferences(facts: Facts, states: list[AttractionState]) -> list[Attra
     question = facts.question
     if question.has_cue(Cue.ALTERNATIVE):
         answers = " ".join(turn.text for turn in facts.request.history if turn.role == "assistant")
-        states = _narrow_states(states, lambda ride: ride.name not in answers)
+        states = _filter_preferred(states, lambda ride: ride.name not in answers)
     for cue, is_preferred in _FILTER_BY_CUE.items():
         if question.has_cue(cue):
-            states = _narrow_states(states, is_preferred)
-    return _narrow_states(states, lambda ride: ride.land in question.subjects.land_names)
+            states = _filter_preferred(states, is_preferred)
+    if question.has_cue(Cue.THRILL):
+        states = _filter_preferred(states, lambda ride: ride.intensity == "intense")
+    land_names = question.subjects.land_names
+    if question.has_cue(Cue.FINISHED):
+        return _filter_preferred(states, lambda ride: ride.land not in land_names)
+    return _filter_preferred(states, lambda ride: ride.land in land_names)
 
 
 def sort_by_wait(facts: Facts, states: Iterable[AttractionState]) -> list[AttractionState]:
@@ -112,13 +121,16 @@ def sort_by_wait(facts: Facts, states: Iterable[AttractionState]) -> list[Attrac
     )
 
 
-def _is_age_mismatch(facts: Facts, attraction: Attraction) -> bool:
+def _get_age_penalty(facts: Facts, attraction: Attraction) -> int:
     youngest_age = min((rider.age for rider in facts.riders if rider.age is not None), default=None)
     if youngest_age is None:
-        return False
+        return 0
     if youngest_age <= MAX_YOUNG_CHILD_AGE or youngest_age >= MIN_SENIOR_AGE:
-        return not is_gentle(attraction)
-    return youngest_age >= MIN_OLDER_CHILD_AGE and attraction.intensity == "gentle"
+        return 0 if is_gentle(attraction) else AGE_MISMATCH_PENALTY
+    if youngest_age < MIN_OLDER_CHILD_AGE or attraction.intensity != "gentle":
+        return 0
+    is_for_young_children = attraction.category in _YOUNG_CHILD_CATEGORIES
+    return YOUNG_CHILD_RIDE_PENALTY if is_for_young_children else AGE_MISMATCH_PENALTY
 
 
 def sort_by_value(facts: Facts, states: Iterable[AttractionState]) -> list[AttractionState]:
@@ -131,7 +143,7 @@ def sort_by_value(facts: Facts, states: Iterable[AttractionState]) -> list[Attra
         cost = (
             WAIT_WEIGHT * get_expected_wait(state)
             + estimate_walk_minutes(origin, attraction.location)
-            + AGE_MISMATCH_PENALTY * _is_age_mismatch(facts, attraction)
+            + _get_age_penalty(facts, attraction)
         )
         return attraction.is_transport, cost - APPEAL_WEIGHT * appeal
 

@@ -63,13 +63,11 @@ def add_recommendations(
     best, *others = states[:MAX_RECOMMENDATIONS]
     answer.add_sentence(key, ride=best.attraction.name, **values)
     answer.add_wait(facts, best)
-    if others:
-        names = answer.translator.format_list(state.attraction.name for state in others)
-        answer.add_sentence("other_options", names=names)
+    answer.add_other_options([state.attraction.name for state in others])
     _add_intense_versions(answer, facts, [best, *others])
     # A card offers a ride for now, which a closed park cannot.
     if not facts.is_park_closed:
-        answer.cards += [best, *others]
+        answer.add_cards([best, *others])
 
 
 def answer_shortest_waits(answer: Answer, facts: Facts) -> None:
@@ -82,7 +80,10 @@ def answer_shortest_waits(answer: Answer, facts: Facts) -> None:
         all_rides = sort_by_wait(facts, rides)
         is_overall = bool(offers) and offers[0].wait_minutes == all_rides[0].wait_minutes
         key = "shortest_wait" if is_overall else "shortest_suitable_wait"
-        if all_rides and not facts.question.has_cue(Cue.SHORT, Cue.UNCROWDED, Cue.QUICK):
+        asks_for_short_wait = facts.question.has_cue(
+            Cue.SHORT, Cue.UNCROWDED, Cue.QUICK, Cue.WITHOUT
+        )
+        if all_rides and not asks_for_short_wait:
             answer.add_sentence(
                 "crowds",
                 average=round(statistics.mean(map(get_expected_wait, all_rides))),
@@ -173,4 +174,4 @@ def answer_rides_for_riders(answer: Answer, facts: Facts) -> None:
     borderline = [row for row in borderline if not row.attraction.allows_taller_companion]
     add_measure_first(answer, facts, borderline[:MAX_MEASURE_FIRST])
     if not facts.is_park_closed:
-        answer.cards += borderline[:MAX_MEASURE_FIRST]
+        answer.add_cards(borderline[:MAX_MEASURE_FIRST])

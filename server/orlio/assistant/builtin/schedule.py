@@ -76,7 +76,8 @@ def _list_asked_shows(facts: Facts) -> list[AttractionState]:
     else:
         shows = [row for row in facts.states.values() if row.attraction.category in categories]
     scheduled = sorted((row for row in shows if row.show_times), key=lambda row: row.show_times)
-    return scheduled or [row for row in shows if row.is_available] or shows
+    regular = [row for row in shows if not row.attraction.may_be_closed]
+    return scheduled or [row for row in regular if row.is_available] or regular
 
 
 def answer_show_times(answer: Answer, facts: Facts) -> None:
@@ -106,4 +107,4 @@ def answer_show_times(answer: Answer, facts: Facts) -> None:
         add_other_park(answer, facts, states[0].attraction.name)
         if land := states[0].attraction.land:
             answer.add_sentence("in_land", land=land)
-    answer.cards += [state for state in states if state.is_available]
+    answer.add_cards(states)

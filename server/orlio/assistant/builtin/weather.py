@@ -31,6 +31,16 @@ def _describe_named_attractions(answer: Answer, facts: Facts) -> None:
         add_other_park(answer, facts, attraction.name)
 
 
+def _recommend_water_rides(answer: Answer, facts: Facts) -> None:
+    rides = sort_by_value(facts, list_candidates(facts))
+    if water_rides := [state for state in rides if state.attraction.category == "water"]:
+        add_recommendations(answer, facts, "water_ride", water_rides)
+        return
+    answer.add_sentence("no_water_ride")
+    if indoor_offers := _list_indoor_offers(facts):
+        add_recommendations(answer, facts, "indoor_ride", indoor_offers)
+
+
 def answer_weather(answer: Answer, facts: Facts) -> None:
     has_cue = facts.question.has_cue
     if has_cue(Cue.FIRST_AID):
@@ -41,13 +51,7 @@ def answer_weather(answer: Answer, facts: Facts) -> None:
     if facts.named_states:
         _describe_named_attractions(answer, facts)
     elif has_cue(Cue.WET) and not has_cue(Cue.RAIN, Cue.INDOOR):
-        rides = sort_by_value(facts, list_candidates(facts))
-        water_rides = [state for state in rides if state.attraction.category == "water"]
-        if water_rides:
-            add_recommendations(answer, facts, "water_ride", water_rides)
-        else:
-            answer.add_sentence("no_water_ride")
-            add_recommendations(answer, facts, "indoor_ride", _list_indoor_offers(facts))
+        _recommend_water_rides(answer, facts)
     else:
         add_recommendations(answer, facts, "indoor_ride", _list_indoor_offers(facts))
     answer.start_paragraph()

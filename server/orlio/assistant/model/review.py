@@ -44,5 +44,5 @@ def review_text(text: str, facts: Facts | None, draft: Answer) -> Answer:
             add_status(review, facts, state)
     has_unstamped_waits = facts.has_current_waits and not includes_waits(facts)
     if not (facts.is_park_closed or has_unstamped_waits):
-        review.cards = cards[:MAX_CARDS]
+        review.add_cards(cards[:MAX_CARDS])
     return review

@@ -45,6 +45,8 @@ class Cue(StrEnum):
     FOOD = auto()
     MEALTIME = auto()
     ALLERGY = auto()
+    ALLERGEN = auto()
+    """An ingredient such as "egg", which indicates an allergy only after a negation."""
     DIET = auto()
     TABLE_SERVICE = auto()
     QUICK_SERVICE = auto()
@@ -101,6 +103,7 @@ class Cue(StrEnum):
     TRANSPORT = auto()
     WATER = auto()
     LOST = auto()
+    BELONGING = auto()
     BRING = auto()
     WHERE = auto()
     # Conversation

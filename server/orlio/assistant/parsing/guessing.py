@@ -12,7 +12,9 @@ from orlio.assistant.parsing.text import normalize_text
 from orlio.catalog.models import Attraction, ParkId
 from orlio.catalog.service import list_attractions
 
-MIN_SIMILARITY = 80
+MIN_SIMILARITY = 82
+"""Above 80, the score of five-letter words that differ in one letter: "tanta" is not "Tiana"."""
+
 MIN_COMPOUND_PART_LENGTH = 5
 
 _WORD_PATTERN = re.compile(r"[a-z]{4,}|[ァ-ヺー]{3,}")

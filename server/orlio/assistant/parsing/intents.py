@@ -62,7 +62,7 @@ class Evidence:
         return bool(self.measurements.ages) or self.has_cue(Cue.AGE, *CHILD_CUES)
 
     @property
-    def is_moving_on(self) -> bool:
+    def asks_for_other_ride(self) -> bool:
         """The named attraction is only where the party is or was: "Tron broke, where now?"."""
         if self.has_cue(Cue.INSTEAD):
             return True
@@ -70,7 +70,7 @@ class Evidence:
             return self.has_cue(Cue.NEXT, Cue.ADVICE, Cue.ALTERNATIVE, Cue.NOW, Cue.WHICH)
         after = self.cues_after_names
         is_choice = len(self.subjects.attractions) > 1 or not after.isdisjoint((Cue.WAIT, Cue.WHEN))
-        asks_for_action = not after.isdisjoint((Cue.NEXT, Cue.DO, Cue.ALTERNATIVE))
+        asks_for_action = self.has_cue(Cue.NEXT) or not after.isdisjoint((Cue.DO, Cue.ALTERNATIVE))
         is_unavailable = self.has_cue(Cue.STATUS)
         return Cue.WHICH in after and (asks_for_action or is_unavailable) and not is_choice
 
@@ -125,7 +125,7 @@ def _classify_named_attraction(evidence: Evidence) -> Intent:
         return Intent.SHOW_TIMES
     if kind == "show" and has_cue(Cue.WHEN, Cue.SHOW) and not has_cue(Cue.FINISHED):
         return Intent.SHOW_TIMES
-    if evidence.is_moving_on:
+    if evidence.asks_for_other_ride:
         is_about_waits = has_cue(Cue.UNCROWDED) and not has_cue(Cue.NEXT)
         return Intent.SHORTEST_WAITS if is_about_waits else Intent.NEXT_RIDE
     if kind in ("show", "meet") and not has_cue(Cue.WAIT, Cue.SCARY, Cue.SUITABLE):
@@ -168,7 +168,8 @@ def _classify_general_question(evidence: Evidence) -> Intent:
         return Intent.PARK_HOURS
     if evidence.measurements.ages:
         return Intent.RIDES_FOR_AGE
-    if has_cue(Cue.UNCROWDED) or (has_cue(Cue.WAIT) and has_cue(Cue.SHORT, Cue.DISLIKE)):
+    avoids_waits = has_cue(Cue.WAIT) and has_cue(Cue.SHORT, Cue.DISLIKE, Cue.WITHOUT)
+    if has_cue(Cue.UNCROWDED) or avoids_waits:
         return Intent.SHORTEST_WAITS
     if has_cue(Cue.NEXT, Cue.FINISHED, Cue.INSTEAD):
         return Intent.NEXT_RIDE
@@ -187,25 +188,25 @@ def _classify_weak_cues(evidence: Evidence) -> Intent:
     """Decide from words that also occur outside the parks. Unknown words count against them."""
     has_cue = evidence.has_cue
     is_other_park = evidence.subjects.park_id or {Cue.PARK, Cue.ALTERNATIVE} <= evidence.cues
-    is_understood = evidence.unknown_word_count == 0
-    is_vague = evidence.unknown_word_count <= 1
+    has_no_unknown_words = evidence.unknown_word_count == 0
+    has_few_unknown_words = evidence.unknown_word_count <= 1
     if has_cue(Cue.STATUS, Cue.OPEN_OR_CLOSE) and has_cue(*_RIDE_CUES, Cue.ANYTHING):
         return Intent.RIDE_WAIT
     if has_cue(Cue.OPEN_OR_CLOSE):
         return Intent.PARK_HOURS
-    if has_cue(Cue.QUICK) and (is_understood or has_cue(Cue.RIDE, Cue.ANYTHING, Cue.NOW)):
+    if has_cue(Cue.QUICK) and (has_no_unknown_words or has_cue(Cue.RIDE, Cue.ANYTHING, Cue.NOW)):
         return Intent.SHORTEST_WAITS
     if has_cue(Cue.ADULTS_ONLY, *_RIDE_CUES):
         return Intent.NEXT_RIDE
-    if has_cue(Cue.WHEN) and (has_cue(Cue.TOMORROW, Cue.PARK) or is_vague):
+    if has_cue(Cue.WHEN) and (has_cue(Cue.TOMORROW, Cue.PARK) or has_few_unknown_words):
         return Intent.PARK_HOURS
     if has_cue(Cue.WHERE) or (is_other_park and has_cue(Cue.GO, Cue.CAN_RIDE)):
         return Intent.LOGISTICS
-    if has_cue(Cue.QUICK_SERVICE) and is_vague:
+    if has_cue(Cue.QUICK_SERVICE) and has_few_unknown_words:
         return Intent.DINING
-    if has_cue(Cue.ADVICE, Cue.DO) and (is_understood or has_cue(Cue.NOW, Cue.PARK)):
+    if has_cue(Cue.ADVICE, Cue.DO) and (has_no_unknown_words or has_cue(Cue.NOW, Cue.PARK)):
         return Intent.NEXT_RIDE
-    is_open_question = has_cue(Cue.WHICH, Cue.ANYTHING) and is_vague
+    is_open_question = has_cue(Cue.WHICH, Cue.ANYTHING) and has_few_unknown_words
     if is_open_question and has_cue(Cue.ADVICE, Cue.DO, Cue.NOW, Cue.GO, Cue.BEFORE):
         return Intent.NEXT_RIDE
     if is_open_question and has_cue(Cue.SHORT):

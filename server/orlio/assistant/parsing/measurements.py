@@ -1,7 +1,7 @@
 """Reads ages and body heights from a question."""
 
 import re
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
 from orlio.assistant.parsing.numbers import replace_number_words
@@ -38,6 +38,14 @@ _DURATION_PATTERN = re.compile(
     rf"|{_LIST}\s*(?:{_YEARS}|{_MONTHS})\s*(?:ago|atras|fa\b|pregnant|de embarazo|前)"
     rf"|[0-9]\s*{_METRES}\s*{_AND}\s*(?:medio|meio|demi|mezzo)"
 )
+# "Almost 40 inches" and "under 3 years" are less than their number.
+_UPPER_BOUND_PREFIX_PATTERN = re.compile(
+    r"(?:\b(?:almost|nearly|not quite|not yet|under|below|less than|shy of|casi|menos de|"
+    r"menores de|no llega al?|quase|abaixo de|presque|moins de|bientot|fast|knapp|unter|"
+    r"bald|quasi|meno di|sotto (?:i|il|ai))|もうすぐ|ほぼ) ?$"
+)
+_UPPER_BOUND_SUFFIXES = ("弱", "未満")
+_MAX_PREFIX_LENGTH = 12
 _CLOCK_TIME_PATTERN = re.compile(r"\b(?:at|las?|as|alle|um|until|hasta|bis) [01][.,][0-9]{2}")
 
 
@@ -81,7 +89,10 @@ _BARE_HEIGHT_RULES: tuple[_HeightRule, ...] = (
     (rf"([89][0-9]|1[0-9]{{2}}){_NO_OTHER_UNIT}", _convert_centimetres),
 )
 
-_BARE_INCHES_PATTERN = re.compile(rf"\b(?:is|s|s?hes|only|just) ([3-5][0-9]){_NO_OTHER_UNIT}")
+_BARE_INCHES_RULE: _HeightRule = (
+    rf"\b(?:is|s|s?hes|only|just)(?: almost| nearly| under)? ([3-5][0-9]){_NO_OTHER_UNIT}",
+    _convert_inches,
+)
 
 _MONTHS_PATTERN = re.compile(rf"{_START}([0-9]{{1,2}})[ -]*{_MONTHS}")
 _AGE_PATTERNS = (
@@ -110,13 +121,34 @@ class Measurements:
     heights_cm: tuple[float, ...]
 
 
-def _take_matches(pattern: str | re.Pattern[str], text: str) -> tuple[list[re.Match[str]], str]:
+def _extract_matches(pattern: str | re.Pattern[str], text: str) -> tuple[list[re.Match[str]], str]:
     """Return the matches of `pattern`, and `text` without them."""
     return list(re.finditer(pattern, text)), re.sub(pattern, " ; ", text)
 
 
-def _list_numbers(match: re.Match[str]) -> list[int]:
-    return [int(number) for number in re.findall("[0-9]+", match[match.lastindex or 0])]
+def _is_upper_bound(match: re.Match[str]) -> bool:
+    start = max(match.start(1), match.start())
+    prefix = match.string[max(start - _MAX_PREFIX_LENGTH, 0) : start]
+    has_suffix = match.string.startswith(_UPPER_BOUND_SUFFIXES, match.end())
+    return has_suffix or _UPPER_BOUND_PREFIX_PATTERN.search(prefix) is not None
+
+
+def _list_ages(match: re.Match[str]) -> list[int]:
+    ages = [int(number) for number in re.findall("[0-9]+", match[match.lastindex or 0])]
+    if _is_upper_bound(match):
+        ages[0] = max(ages[0] - 1, 0)
+    return ages
+
+
+def _extract_heights(rules: Sequence[_HeightRule], text: str) -> tuple[list[float], str]:
+    """Return the heights in centimetres, and `text` without them."""
+    heights_cm: list[float] = []
+    for pattern, convert in rules:
+        matches, text = _extract_matches(_START + pattern, text)
+        heights_cm += (
+            convert(row) - 1 if _is_upper_bound(row) else convert(row) for row in matches
+        )
+    return heights_cm, text
 
 
 def read_measurements(
@@ -125,34 +157,30 @@ def read_measurements(
     """Read the ages and heights in `text`.
 
     A number without a unit is an age only if `is_about_child`, and a height only if
-    `is_about_height`.
+    `is_about_height`. An upper bound counts as one year or one centimetre less.
     """
     text = replace_number_words(" ".join(normalize_text(text).split()), language)
     text = _CLOCK_TIME_PATTERN.sub(" ; ", _DURATION_PATTERN.sub(" ; ", text))
 
-    heights_cm: list[float] = []
-    for pattern, convert in _HEIGHT_RULES:
-        matches, text = _take_matches(_START + pattern, text)
-        heights_cm += map(convert, matches)
+    heights_cm, text = _extract_heights(_HEIGHT_RULES, text)
 
     ages: list[int] = []
     for age_pattern in _AGE_PATTERNS:
-        matches, text = _take_matches(age_pattern, text)
-        ages += (age for match in matches for age in _list_numbers(match))
+        matches, text = _extract_matches(age_pattern, text)
+        ages += (age for match in matches for age in _list_ages(match))
     # "2 years and 3 months" is one child.
     text = re.sub(rf";\s*{_AND}?\s*[0-9]{{1,2}}\s*{_MONTHS}", " ; ", text)
-    matches, text = _take_matches(_MONTHS_PATTERN, text)
+    matches, text = _extract_matches(_MONTHS_PATTERN, text)
     ages += (int(match[1]) // 12 for match in matches)
 
     if is_about_height:
-        for pattern, convert in _BARE_HEIGHT_RULES:
-            matches, text = _take_matches(_START + pattern, text)
-            heights_cm += map(convert, matches)
+        bare_heights_cm, text = _extract_heights(_BARE_HEIGHT_RULES, text)
+        heights_cm += bare_heights_cm
     if is_about_height and is_about_child:
-        matches, text = _take_matches(_BARE_INCHES_PATTERN, text)
-        heights_cm += map(_convert_inches, matches)
+        bare_heights_cm, text = _extract_heights([_BARE_INCHES_RULE], text)
+        heights_cm += bare_heights_cm
     if is_about_child:
-        bare_ages = (age for row in _BARE_AGE_PATTERN.finditer(text) for age in _list_numbers(row))
+        bare_ages = (age for row in _BARE_AGE_PATTERN.finditer(text) for age in _list_ages(row))
         ages += (age for age in bare_ages if 2 <= age <= MAX_BARE_AGE)
 
     return Measurements(

@@ -28,6 +28,7 @@ _CUE_WHEN_NEGATED = {
     Cue.THRILL: Cue.GENTLE,
     Cue.COASTER: Cue.GENTLE,
     Cue.WET: Cue.RIDE,
+    Cue.ALLERGEN: Cue.ALLERGY,
     **dict.fromkeys(FOOD_BY_CUE, Cue.FOOD),
 }
 
@@ -56,12 +57,12 @@ def _match_phrases(
     for start in range(len(tokens)):
         cue = cue_index.match_at(tokens, start)
         name = name_index.match_at(tokens, start)
-        is_tie_lost = cue and name and cue.end == name.end and Cue.NEUTRAL in cue.values
+        is_neutral_word = cue and name and cue.end == name.end and Cue.NEUTRAL in cue.values
         if (
             name
             and name.end > covered_end
             and (cue is None or name.end >= cue.end)
-            and not is_tie_lost
+            and not is_neutral_word
         ):
             name_matches.append(name)
             covered_end = name.end
