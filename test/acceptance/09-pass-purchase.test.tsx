@@ -1,11 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressButton, renderApp, restartApp } from '../renderApp';
-import { pressStoreButton } from '../support/pass';
 
 test('a bought pass is active after a restart, and expires on day 31 without renewal', async () => {
   const services = await renderApp({ tab: 'Settings' });
   await pressButton(/^Trip Pass,/);
-  await pressStoreButton('Get Trip Pass · R$49.90');
+  await pressButton('Get Trip Pass · R$49.90');
   await screen.findByText('Active');
 
   await restartApp(services, 'Settings');

@@ -6,7 +6,6 @@ import { createPassEntry } from '../../../test/fixtures/purchases';
 import { createDay, createTripEntries } from '../../../test/fixtures/trips';
 import { pressButton, pressByRole, renderApp } from '../../../test/renderApp';
 import { openParking } from '../../../test/support/parking';
-import { pressStoreButton } from '../../../test/support/pass';
 import { findRow, openBreakdown } from '../../../test/support/prices';
 
 const UNLOCK_LABEL = /^See Trip Pass/;
@@ -33,7 +32,7 @@ test.each([
   async (feature, entries, expectedText) => {
     await renderApp({ entries: { ...entries, ...createPassEntry(TEST_NOW, 31) } });
     await pressButton(UNLOCK_LABEL);
-    await pressStoreButton(/^Get Trip Pass · /);
+    await pressButton(/^Get Trip Pass · /);
 
     await pressButton(feature);
 

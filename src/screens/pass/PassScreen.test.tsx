@@ -3,7 +3,6 @@ import { createTestServices, TEST_NOW } from '../../../test/createTestServices';
 import type { FakeStoreBehavior } from '../../../test/FakePassStore';
 import { createPassEntry } from '../../../test/fixtures/purchases';
 import { pressButton, renderApp } from '../../../test/renderApp';
-import { pressStoreButton } from '../../../test/support/pass';
 
 const BUY_LABEL = 'Get Trip Pass · R$49.90';
 const EXTEND_LABEL = 'Add 30 days · R$49.90';
@@ -59,7 +58,7 @@ describe('buying', () => {
     const { passStore } = await openPass();
     passStore.buy = () => new Promise(() => {});
 
-    await pressStoreButton(BUY_LABEL);
+    await pressButton(BUY_LABEL);
 
     expect(await screen.findByRole('button', { name: 'Waiting for the store…' })).toBeDisabled();
   });
@@ -84,7 +83,7 @@ describe('buying', () => {
   ] as const)('a %s purchase shows "%s" and no pass', async (behavior, expectedText) => {
     await openPass({ behavior });
 
-    await pressStoreButton(BUY_LABEL);
+    await pressButton(BUY_LABEL);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(screen.queryByText('Active')).toBeNull();
@@ -94,7 +93,7 @@ describe('buying', () => {
     await openPass({ passAgeInDays: 20 });
     await screen.findByText('Extends your pass to Apr 25, 2027');
 
-    await pressStoreButton(EXTEND_LABEL);
+    await pressButton(EXTEND_LABEL);
 
     expect(await screen.findByText('40 days left')).toBeOnTheScreen();
   });
@@ -102,7 +101,7 @@ describe('buying', () => {
   test('with three passes held, names the date of the next purchase', async () => {
     await openPass({ behavior: 'limit_reached', passAgeInDays: 0 });
 
-    await pressStoreButton(EXTEND_LABEL);
+    await pressButton(EXTEND_LABEL);
 
     expect(
       await screen.findByText(/next one when your pass ends, on Apr 15, 2027/),
@@ -113,7 +112,7 @@ describe('buying', () => {
 describe('waiting for approval', () => {
   async function requestApproval() {
     const services = await openPass({ behavior: 'pending' });
-    await pressStoreButton(BUY_LABEL);
+    await pressButton(BUY_LABEL);
     await screen.findByRole('heading', { name: 'Waiting for approval' });
     return services;
   }
@@ -149,9 +148,9 @@ describe('waiting for approval', () => {
     jest
       .spyOn(passStore, 'buy')
       .mockResolvedValueOnce({ status: 'pending', purchases: [], isExhaustive: false });
-    await pressStoreButton(BUY_LABEL);
+    await pressButton(BUY_LABEL);
 
-    await pressStoreButton('Send a new request');
+    await pressButton('Send a new request');
 
     expect(await screen.findByText('30 days left')).toBeOnTheScreen();
   });
@@ -168,7 +167,7 @@ describe('restoring', () => {
     passStore.addPurchase(status);
     act(() => passStore.advanceClock(dayCount));
 
-    await pressStoreButton('Restore purchases');
+    await pressButton('Restore purchases');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
@@ -182,7 +181,7 @@ describe('restoring', () => {
       isExhaustive: false,
     });
 
-    await pressStoreButton('Restore purchases');
+    await pressButton('Restore purchases');
 
     expect(await screen.findByText('Restore cancelled')).toBeOnTheScreen();
   });
@@ -192,7 +191,7 @@ describe('restoring', () => {
     await screen.findByRole('button', { name: EXTEND_LABEL });
     passStore.behavior = 'unavailable';
 
-    await pressStoreButton('Restore purchases');
+    await pressButton('Restore purchases');
 
     expect(await screen.findByText('Can’t reach the store')).toBeOnTheScreen();
     expect(screen.getByText('28 days left')).toBeOnTheScreen();

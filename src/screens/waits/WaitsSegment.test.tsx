@@ -92,6 +92,8 @@ describe('board', () => {
   test('offers all rides when a filter matches none', async () => {
     services.apis.waits.waits = [createWait('Space Mountain', 55)];
     await openWaits({ services });
+    await findRow('Space Mountain');
+
     await pressByRole('radio', 'Up to 20 min');
 
     await pressButton('Show all rides');
