@@ -1,9 +1,7 @@
 import type { NativeEventSubscription } from 'react-native';
 import { AppState } from 'react-native';
-import Geolocation, {
-  type GeoPosition,
-  type GeoWatchOptions,
-} from 'react-native-geolocation-service';
+import type { GeoPosition, GeoWatchOptions } from 'react-native-geolocation-service';
+import Geolocation from 'react-native-geolocation-service';
 
 import type { LocationListener, LocationService, LocationUpdate } from './location';
 

@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import MapView, {
-  PROVIDER_GOOGLE,
-  type Camera,
-  type Details,
-  type Region,
-} from 'react-native-maps';
+import type { Camera, Details, Region } from 'react-native-maps';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CircleOverlay, MarkerOverlay, PolygonOverlay, toLatLng } from './GoogleMapOverlays';

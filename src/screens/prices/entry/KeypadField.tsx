@@ -67,7 +67,8 @@ const useStyles = createUseStyles(({ colors }) => ({
   row: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   caret: {
     width: 3,
-    alignSelf: 'stretch', marginVertical: spacing.sm,
+    alignSelf: 'stretch',
+    marginVertical: spacing.sm,
     marginLeft: 3,
     borderRadius: 2,
     backgroundColor: colors.primary,
