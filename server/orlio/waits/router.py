@@ -2,6 +2,7 @@
 
 import asyncio
 import contextlib
+import random
 from collections import Counter
 from collections.abc import AsyncIterator
 from datetime import timedelta
@@ -82,6 +83,9 @@ async def _send_changes(websocket: WebSocket, wait_cache: WaitCache, park_id: Pa
                 async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
                     await websocket.send_text(body)
                 sent_body = body
-            await asyncio.wait([client_event], timeout=CHANGE_CHECK_INTERVAL_SECONDS)
+            # Without jitter, each event loop stall synchronizes more timers, until one loop
+            # iteration sends a poll to every socket and blocks all other requests.
+            delay_seconds = CHANGE_CHECK_INTERVAL_SECONDS * random.uniform(0.75, 1.25)
+            await asyncio.wait([client_event], timeout=delay_seconds)
     finally:
         client_event.cancel()
