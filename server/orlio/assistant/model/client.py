@@ -113,6 +113,7 @@ def create_model_client(settings: Settings) -> ModelClient | None:
         base_url=settings.llm_base_url,
         api_key=api_key,
         max_retries=0,  # The built-in responder is the retry.
+        timeout=None,  # `stream_text` has shorter timeouts, and the SDK's adds a timer per chunk.
         # With hundreds of streams, the default transport takes twice the CPU time.
         http_client=openai.DefaultAioHttpClient(),
     )
