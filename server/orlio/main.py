@@ -9,7 +9,7 @@ from orlio.errors import ErrorResponse, add_error_handlers
 from orlio.fx.router import router as fx_router
 from orlio.geo.router import router as geo_router
 from orlio.health.router import router as health_router
-from orlio.lifecycle import close_services_on_shutdown, load_services
+from orlio.lifecycle import close_services_on_shutdown, load_services, tune_garbage_collector
 from orlio.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from orlio.ocr.router import router as ocr_router
 from orlio.planner.router import router as planner_router
@@ -53,4 +53,6 @@ def create_app(services: Services | None = None) -> FastAPI:
         app.include_router(
             router, dependencies=[Depends(get_install_id)], max_body_size=DEFAULT_MAX_BODY_BYTES
         )
+    # Lifespans start in the order of inclusion, so this one follows the routers' preloading.
+    app.include_router(APIRouter(lifespan=tune_garbage_collector))
     return app
