@@ -37,8 +37,19 @@ async function waitForRows(page: Page, names: string[]) {
   }, names);
 }
 
+/** The list ignores touches until it has measured its rows and positioned them absolutely. */
+async function waitUntilSortable(page: Page, name: string) {
+  await page.waitForFunction(
+    handle =>
+      handle!.closest('[style*="position: absolute"]')?.querySelectorAll('[aria-label^="Reorder "]')
+        .length === 1,
+    await getHandle(page, name).elementHandle(),
+  );
+}
+
 /** Grabs a row's handle and moves it down by `distance`, without releasing it. */
 async function startDrag(page: Page, name: string, distance: number) {
+  await waitUntilSortable(page, name);
   await getHandle(page, name).hover();
   const { x, y } = (await getHandle(page, name).boundingBox())!;
   await page.mouse.down();
