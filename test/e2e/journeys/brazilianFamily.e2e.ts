@@ -50,7 +50,7 @@ test('a Brazilian family with children of 4 and 9 plans five days in Portuguese'
   await pressButton('Adicionar Seven Dwarfs Mine Train');
   await pressButton('Concluir');
   expect(await readScreen(/min de fila/)).toMatch(
-    /Space Mountain\s+~\d+ min de fila\s+Sem altura: idade 4/,
+    /Space Mountain\s+~\d+ min de fila\s+Não pode ir: idade 4/,
   );
 
   await page.reload();
